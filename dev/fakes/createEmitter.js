@@ -1,0 +1,14 @@
+/** A set of listeners for stand-ins that publish events. */
+export function createEmitter() {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit: event => [...listeners].forEach(listener => listener(event)),
+    getListenerCount: () => listeners.size,
+  };
+}
