@@ -1,3 +1,5 @@
 <resources>
-    <string name="app_name">Hovtakt</string>
+    <string name="channel_recording">Ride in progress</string>
+    <string name="channel_alerts">Alerts during a ride</string>
+    <string name="channel_reminders">Reminders</string>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent_text">#8FA9FF</color>
+</resources>

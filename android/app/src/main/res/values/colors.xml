@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent_text">@color/accent</color>
+</resources>
