@@ -1,0 +1,47 @@
+export const GAITS = ['walk', 'trot', 'tolt', 'canter', 'pace'];
+export const TEMPOS = ['slow', 'working', 'fast'];
+
+export const MIN_WALK_SPEED_MS = 1;
+export const MAX_PACE_SPEED_MS = 12;
+/** The speeds between walk and tölt or trot, between those and canter, and canter and pace. */
+export const DEFAULT_BOUNDARIES_MS = [2, 4.5, 8];
+
+/** Tölt and trot share one speed range; `intermediateGait` is the one that is guessed in it. */
+export function buildGaitProfile({ boundariesMs, intermediateGait, correctedRideCount }) {
+  const [walkMaxMs, intermediateMaxMs, canterMaxMs] = boundariesMs;
+  return {
+    intermediateGait,
+    correctedRideCount,
+    speedRanges: {
+      walk: { minSpeedMs: MIN_WALK_SPEED_MS, maxSpeedMs: walkMaxMs },
+      trot: { minSpeedMs: walkMaxMs, maxSpeedMs: intermediateMaxMs },
+      tolt: { minSpeedMs: walkMaxMs, maxSpeedMs: intermediateMaxMs },
+      canter: { minSpeedMs: intermediateMaxMs, maxSpeedMs: canterMaxMs },
+      pace: { minSpeedMs: canterMaxMs, maxSpeedMs: MAX_PACE_SPEED_MS },
+    },
+  };
+}
+
+export const DEFAULT_GAIT_PROFILE = buildGaitProfile({
+  boundariesMs: DEFAULT_BOUNDARIES_MS,
+  intermediateGait: 'tolt',
+  correctedRideCount: 0,
+});
+
+export function classifyGait(speedMs, gaitProfile = DEFAULT_GAIT_PROFILE) {
+  const { speedRanges, intermediateGait } = gaitProfile;
+  if (speedMs < speedRanges.walk.maxSpeedMs) {
+    return 'walk';
+  }
+  if (speedMs < speedRanges.canter.minSpeedMs) {
+    return intermediateGait;
+  }
+  return speedMs <= speedRanges.canter.maxSpeedMs ? 'canter' : 'pace';
+}
+
+/** Returns the tempo for the third of the gait's speed range that `speedMs` is nearest to. */
+export function classifyTempo(speedMs, gait, gaitProfile = DEFAULT_GAIT_PROFILE) {
+  const { minSpeedMs, maxSpeedMs } = gaitProfile.speedRanges[gait];
+  const index = Math.floor((TEMPOS.length * (speedMs - minSpeedMs)) / (maxSpeedMs - minSpeedMs));
+  return TEMPOS[Math.min(Math.max(index, 0), TEMPOS.length - 1)];
+}

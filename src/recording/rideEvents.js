@@ -1,0 +1,45 @@
+import { createMeasurement } from './measurement';
+
+/** Builds a ride from its first event. It is paused until a `resume` event. */
+export function createRide({ id, epochMs, setup }) {
+  return {
+    id,
+    createdAtMs: epochMs,
+    setup,
+    status: 'paused',
+    endReason: null,
+    /** The riding time of the latest event. */
+    timeMs: 0,
+    measurement: createMeasurement(setup.gaitProfile),
+  };
+}
+
+function setStatus(ride, status, endReason = null) {
+  if (ride.status === 'recording') {
+    ride.measurement.endSegment(ride.timeMs);
+  }
+  ride.status = status;
+  ride.endReason = endReason;
+}
+
+const EVENT_HANDLERS = {
+  resume(ride, { epochMs }) {
+    setStatus(ride, 'recording');
+    ride.measurement.startSegment(ride.timeMs, epochMs);
+  },
+  pause: ride => setStatus(ride, 'paused'),
+  end: (ride, { reason }) => setStatus(ride, 'ended', reason),
+  sample: (ride, sample) => ride.measurement.addSample(sample),
+  override: (ride, { label }) => ride.measurement.setGaitOverride(ride.timeMs, label),
+  setup(ride, { patch }) {
+    ride.setup = { ...ride.setup, ...patch };
+  },
+  // Carries only `timeMs`, which preserves the duration of a ride without fixes.
+  heartbeat() {},
+};
+
+/** A ride changes only here, so replaying its journal rebuilds it exactly. */
+export function applyRideEvent(ride, event) {
+  ride.timeMs = Math.max(ride.timeMs, event.timeMs);
+  EVENT_HANDLERS[event.type](ride, event);
+}
