@@ -61,7 +61,14 @@ module.exports = [
         {
           mode: 'jsx-only',
           'jsx-attributes': {
-            include: ['accessibilityLabel', 'label', 'message', 'placeholder', 'title'],
+            include: [
+              'accessibilityLabel',
+              'aria-label',
+              'label',
+              'message',
+              'placeholder',
+              'title',
+            ],
           },
         },
       ],

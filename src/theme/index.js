@@ -1,0 +1,1 @@
+export { createThemedStyles, ThemeProvider, useTheme } from './ThemeProvider';
