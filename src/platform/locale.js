@@ -1,0 +1,6 @@
+import { getLocales, getTimeZone } from 'react-native-localize';
+
+export const locale = {
+  getLanguageTags: () => getLocales().map(({ languageTag }) => languageTag),
+  getTimeZone,
+};
