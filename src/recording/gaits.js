@@ -1,8 +1,8 @@
 export const GAITS = ['walk', 'trot', 'tolt', 'canter', 'pace'];
 export const TEMPOS = ['slow', 'working', 'fast'];
 
-export const MIN_WALK_SPEED_MS = 1;
-export const MAX_PACE_SPEED_MS = 12;
+const MIN_WALK_SPEED_MS = 1;
+const MAX_PACE_SPEED_MS = 12;
 /** The speeds between walk and tölt or trot, between those and canter, and canter and pace. */
 export const DEFAULT_BOUNDARIES_MS = [2, 4.5, 8];
 

@@ -1,0 +1,23 @@
+import { HORSE_TYPES, runCalibrationTrial } from './calibrationTrial';
+
+const HORSE_COUNT = 50;
+
+function formatMean(shares) {
+  return `${((100 * shares.reduce((sum, share) => sum + share, 0)) / shares.length).toFixed(1)} %`;
+}
+
+console.table(
+  Object.keys(HORSE_TYPES).map(horseType => {
+    const trials = Array.from({ length: HORSE_COUNT }, (_, index) =>
+      runCalibrationTrial({ horseType, seed: index + 1 }),
+    );
+    return {
+      horseType,
+      defaultBands: formatMean(trials.map(trial => trial.defaultShare)),
+      calibrated: formatMean(trials.map(trial => trial.calibratedShare)),
+      worstRatio: Math.max(
+        ...trials.map(trial => trial.calibratedShare / trial.defaultShare),
+      ).toFixed(2),
+    };
+  }),
+);
