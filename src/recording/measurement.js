@@ -127,12 +127,15 @@ export function createMeasurement(gaitProfile) {
 export function measureFixSegments(fixSegments, gaitProfile) {
   const measurement = createMeasurement(gaitProfile);
   let timeMs = 0;
+  let sampleCount = 0;
   for (const fixes of fixSegments) {
     const epochOffsetMs = fixes[0].timestampMs - timeMs;
     const filterFix = createFixFilter(timeMs);
     measurement.startSegment(timeMs, fixes[0].timestampMs);
     for (const fix of fixes) {
-      filterFix({ ...fix, timeMs: fix.timestampMs - epochOffsetMs }).forEach(measurement.addSample);
+      const samples = filterFix({ ...fix, timeMs: fix.timestampMs - epochOffsetMs });
+      samples.forEach(measurement.addSample);
+      sampleCount += samples.length;
     }
     timeMs = fixes.at(-1).timestampMs - epochOffsetMs;
     measurement.endSegment(timeMs);
@@ -140,5 +143,6 @@ export function measureFixSegments(fixSegments, gaitProfile) {
   return {
     result: measurement.getResult({ timeMs, startedAtMs: measurement.getStartedAtMs() }),
     isAtLimit: measurement.isAtLimit(timeMs),
+    sampleCount,
   };
 }
