@@ -25,7 +25,7 @@ function calculateSpeed(from, to) {
 }
 
 function isReachable(from, to) {
-  return to.timeMs > from.timeMs && calculateSpeed(from, to) <= MAX_SPEED_MS;
+  return calculateSpeed(from, to) <= MAX_SPEED_MS;
 }
 
 function isStandingStill(lastAccepted, fix) {
@@ -61,6 +61,9 @@ export function createFixFilter(startMs) {
 
   function collectJump(fix) {
     const previous = jumpedFixes.at(-1);
+    if (previous && fix.timeMs <= previous.timeMs) {
+      return [];
+    }
     jumpedFixes = previous && isReachable(previous, fix) ? [...jumpedFixes, fix] : [fix];
     if (jumpedFixes.length < RELOCATION_FIX_COUNT) {
       return [];
