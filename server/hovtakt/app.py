@@ -1,0 +1,47 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from pydantic.alias_generators import to_camel
+
+from hovtakt.body_limit import BodyLimitMiddleware
+from hovtakt.context import Resources
+from hovtakt.database import create_database_engine
+from hovtakt.error_responses import describe_errors, register_error_handler
+from hovtakt.gateways import Gateways
+from hovtakt.routers import ROUTERS
+from hovtakt.settings import Settings
+
+
+def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
+    app = create_api()
+    app.state.resources = Resources(
+        engine=create_database_engine(settings.database_url), settings=settings, gateways=gateways
+    )
+    return app
+
+
+def create_api() -> FastAPI:
+    """Build the HTTP interface alone, which is enough to generate the OpenAPI document."""
+    app = FastAPI(
+        title="Hovtakt",
+        version="1.0.0",
+        lifespan=_manage_resources,
+        responses=describe_errors(400, 413, 422),
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        separate_input_output_schemas=False,
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.add_middleware(BodyLimitMiddleware)
+    register_error_handler(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+@asynccontextmanager
+async def _manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    resources: Resources = app.state.resources
+    yield
+    await resources.engine.dispose()

@@ -1,0 +1,35 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hovtakt.auth.models import AuthSession
+from hovtakt.users.models import User
+
+
+async def find_signed_in_user(db_session: AsyncSession, *, auth_session_id: UUID) -> User | None:
+    return await db_session.scalar(
+        select(User)
+        .join(AuthSession)
+        .where(AuthSession.id == auth_session_id, User.deleted_at.is_(None))
+    )
+
+
+async def lock_auth_session(
+    db_session: AsyncSession, *, token_hash: str, now: datetime
+) -> AuthSession | None:
+    return await db_session.scalar(
+        select(AuthSession)
+        .join(User)
+        .where(_has_token(token_hash), AuthSession.expires_at > now, User.deleted_at.is_(None))
+        .with_for_update(of=AuthSession)
+    )
+
+
+async def delete_auth_session(db_session: AsyncSession, *, token_hash: str) -> None:
+    await db_session.execute(delete(AuthSession).where(_has_token(token_hash)))
+
+
+def _has_token(token_hash: str) -> ColumnElement[bool]:
+    return or_(AuthSession.token_hash == token_hash, AuthSession.previous_token_hash == token_hash)

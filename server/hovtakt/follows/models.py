@@ -1,0 +1,32 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from hovtakt.database import Base
+
+
+class UserFollow(Base):
+    __tablename__ = "user_follows"
+    __table_args__ = (CheckConstraint("follower_id <> user_id", name="distinct_users"),)
+
+    follower_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+    created_at: Mapped[datetime]
+
+
+class HorseFollow(Base):
+    __tablename__ = "horse_follows"
+
+    follower_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    horse_id: Mapped[UUID] = mapped_column(
+        ForeignKey("horses.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+    created_at: Mapped[datetime]

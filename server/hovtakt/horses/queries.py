@@ -1,0 +1,42 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import Select, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from hovtakt.horses.access import is_horse_visible
+from hovtakt.horses.models import Horse, HorseMember, HorseRole
+
+HORSE_SUMMARY_OPTIONS = (joinedload(Horse.photo),)
+
+
+async def find_horse_with_role(
+    db_session: AsyncSession, *, viewer_id: UUID, horse_id: UUID
+) -> tuple[Horse, HorseRole | None] | None:
+    result = await db_session.execute(
+        _select_horses_with_role(viewer_id)
+        .where(Horse.id == horse_id)
+        .execution_options(populate_existing=True)
+    )
+    return result.one_or_none()
+
+
+async def list_member_horses(
+    db_session: AsyncSession, *, user_id: UUID
+) -> Sequence[tuple[Horse, HorseRole]]:
+    result = await db_session.execute(
+        _select_horses_with_role(user_id)
+        .where(HorseMember.user_id == user_id)
+        .order_by(HorseMember.created_at, Horse.search_name, Horse.id)
+    )
+    return result.all()
+
+
+def _select_horses_with_role(viewer_id: UUID) -> Select[Horse, HorseRole]:
+    return (
+        select(Horse, HorseMember.role)
+        .outerjoin(Horse.members.and_(HorseMember.user_id == viewer_id))
+        .where(is_horse_visible(viewer_id))
+        .options(*HORSE_SUMMARY_OPTIONS)
+    )

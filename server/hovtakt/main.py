@@ -1,0 +1,16 @@
+"""Production entry: `uvicorn --factory hovtakt.main:create_production_app`."""
+
+from fastapi import FastAPI
+
+from hovtakt.app import create_app
+from hovtakt.clock import SystemClock
+from hovtakt.gateways import Gateways
+from hovtakt.settings import Settings
+
+
+def create_production_app() -> FastAPI:
+    settings = Settings()
+    gateways = Gateways(
+        clock=SystemClock(),
+    )
+    return create_app(settings, gateways)

@@ -1,0 +1,459 @@
+"""Create schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
+        "stables",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "search_name",
+            sa.Text(),
+            sa.Computed("normalize_search_text(COALESCE(name, ''::text))", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("region", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stables")),
+    )
+    op.create_index(
+        op.f("ix_stables_search_name"),
+        "stables",
+        ["search_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("display_name", sa.Text(), nullable=True),
+        sa.Column(
+            "search_name",
+            sa.Text(),
+            sa.Computed("normalize_search_text(COALESCE(display_name, ''::text))", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("stable_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "language",
+            sa.Enum(
+                "sv", "en", name="language", native_enum=False, create_constraint=True, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column(
+            "default_visibility",
+            sa.Enum(
+                "private",
+                "followers",
+                "public",
+                name="visibility",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("privacy_seed", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["stable_id"], ["stables.id"], name=op.f("fk_users_stable_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+    )
+    op.create_index(
+        op.f("ix_users_deleted_at"),
+        "users",
+        ["deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_users_email"),
+        "users",
+        ["email"],
+        unique=True,
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_index(op.f("ix_users_photo_id"), "users", ["photo_id"], unique=False)
+    op.create_index(
+        op.f("ix_users_search_name"),
+        "users",
+        ["search_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.create_index(op.f("ix_users_stable_id"), "users", ["stable_id"], unique=False)
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("previous_token_hash", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+        sa.UniqueConstraint(
+            "previous_token_hash", name=op.f("uq_auth_sessions_previous_token_hash")
+        ),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_auth_sessions_token_hash")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_blocks_distinct_users")),
+        sa.ForeignKeyConstraint(
+            ["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("uploaded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"], ["users.id"], name=op.f("fk_photos_uploader_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    op.create_index(op.f("ix_photos_uploader_id"), "photos", ["uploader_id"], unique=False)
+    op.create_table(
+        "session_tombstones",
+        sa.Column("rider_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["rider_id"],
+            ["users.id"],
+            name=op.f("fk_session_tombstones_rider_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("rider_id", "session_id", name=op.f("pk_session_tombstones")),
+    )
+    op.create_table(
+        "user_follows",
+        sa.Column("follower_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("follower_id <> user_id", name=op.f("ck_user_follows_distinct_users")),
+        sa.ForeignKeyConstraint(
+            ["follower_id"],
+            ["users.id"],
+            name=op.f("fk_user_follows_follower_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_follows_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("follower_id", "user_id", name=op.f("pk_user_follows")),
+    )
+    op.create_index(op.f("ix_user_follows_user_id"), "user_follows", ["user_id"], unique=False)
+    op.create_table(
+        "horses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "search_name",
+            sa.Text(),
+            sa.Computed("normalize_search_text(COALESCE(name, ''::text))", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "sex",
+            sa.Enum(
+                "mare",
+                "stallion",
+                "gelding",
+                name="horsesex",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("birth_year", sa.Integer(), nullable=True),
+        sa.Column("registry_id", sa.Text(), nullable=True),
+        sa.Column("sire", sa.Text(), nullable=True),
+        sa.Column("dam", sa.Text(), nullable=True),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["photos.id"], name=op.f("fk_horses_photo_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_horses")),
+    )
+    op.create_index(op.f("ix_horses_photo_id"), "horses", ["photo_id"], unique=False)
+    op.create_index(
+        op.f("ix_horses_search_name"),
+        "horses",
+        ["search_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "horse_follows",
+        sa.Column("follower_id", sa.Uuid(), nullable=False),
+        sa.Column("horse_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["follower_id"],
+            ["users.id"],
+            name=op.f("fk_horse_follows_follower_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["horse_id"], ["horses.id"], name=op.f("fk_horse_follows_horse_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("follower_id", "horse_id", name=op.f("pk_horse_follows")),
+    )
+    op.create_index(op.f("ix_horse_follows_horse_id"), "horse_follows", ["horse_id"], unique=False)
+    op.create_table(
+        "horse_members",
+        sa.Column("horse_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "owner",
+                "coowner",
+                "rider",
+                name="horserole",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["horse_id"], ["horses.id"], name=op.f("fk_horse_members_horse_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_horse_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("horse_id", "user_id", name=op.f("pk_horse_members")),
+    )
+    op.create_index(
+        op.f("ix_horse_members_horse_id"),
+        "horse_members",
+        ["horse_id"],
+        unique=True,
+        postgresql_where=sa.text("role = 'owner'"),
+    )
+    op.create_index(op.f("ix_horse_members_user_id"), "horse_members", ["user_id"], unique=False)
+    op.create_table(
+        "training_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("rider_id", sa.Uuid(), nullable=False),
+        sa.Column("horse_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "ride",
+                "groundwork",
+                "other",
+                name="sessiontype",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "gps",
+                "manual",
+                name="sessionsource",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "visibility",
+            sa.Enum(
+                "private",
+                "followers",
+                "public",
+                name="visibility",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("duration_s", sa.Integer(), nullable=False),
+        sa.Column("distance_m", sa.Integer(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("is_imported", sa.Boolean(), nullable=False),
+        sa.Column("class_program_id", sa.Text(), nullable=True),
+        sa.Column("completed_program_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sections", postgresql.JSONB(), nullable=False),
+        sa.Column("program_runs", postgresql.JSONB(), nullable=False),
+        sa.Column("gait_runs", postgresql.JSONB(), nullable=False),
+        sa.Column("walk_duration_s", sa.Integer(), nullable=False),
+        sa.Column("walk_distance_m", sa.Integer(), nullable=False),
+        sa.Column("trot_duration_s", sa.Integer(), nullable=False),
+        sa.Column("trot_distance_m", sa.Integer(), nullable=False),
+        sa.Column("tolt_duration_s", sa.Integer(), nullable=False),
+        sa.Column("tolt_distance_m", sa.Integer(), nullable=False),
+        sa.Column("canter_duration_s", sa.Integer(), nullable=False),
+        sa.Column("canter_distance_m", sa.Integer(), nullable=False),
+        sa.Column("pace_duration_s", sa.Integer(), nullable=False),
+        sa.Column("pace_distance_m", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "distance_m BETWEEN 0 AND 300000", name=op.f("ck_training_sessions_distance")
+        ),
+        sa.CheckConstraint(
+            "duration_s BETWEEN 1 AND 86400", name=op.f("ck_training_sessions_duration")
+        ),
+        sa.ForeignKeyConstraint(
+            ["horse_id"],
+            ["horses.id"],
+            name=op.f("fk_training_sessions_horse_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["rider_id"],
+            ["users.id"],
+            name=op.f("fk_training_sessions_rider_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_training_sessions")),
+    )
+    op.create_index(
+        op.f("ix_training_sessions_horse_id_local_date"),
+        "training_sessions",
+        ["horse_id", "local_date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_training_sessions_horse_id_started_at_id"),
+        "training_sessions",
+        ["horse_id", "started_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_training_sessions_rider_id_started_at_id"),
+        "training_sessions",
+        ["rider_id", "started_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "session_companions",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["training_sessions.id"],
+            name=op.f("fk_session_companions_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_session_companions_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("session_id", "user_id", name=op.f("pk_session_companions")),
+    )
+    op.create_index(
+        op.f("ix_session_companions_user_id"), "session_companions", ["user_id"], unique=False
+    )
+    op.create_table(
+        "session_photos",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["photos.id"], name=op.f("fk_session_photos_photo_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["training_sessions.id"],
+            name=op.f("fk_session_photos_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("session_id", "photo_id", name=op.f("pk_session_photos")),
+    )
+    op.create_index(
+        op.f("ix_session_photos_photo_id"), "session_photos", ["photo_id"], unique=False
+    )
+    op.create_table(
+        "tracks",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("compressed_track", sa.LargeBinary(), nullable=False),
+        sa.Column("public_ranges", postgresql.JSONB(), nullable=False),
+        sa.Column("full_preview", postgresql.JSONB(), nullable=False),
+        sa.Column("trimmed_preview", postgresql.JSONB(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["training_sessions.id"],
+            name=op.f("fk_tracks_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("pk_tracks")),
+    )
+    op.create_foreign_key(
+        op.f("fk_users_photo_id"), "users", "photos", ["photo_id"], ["id"], ondelete="SET NULL"
+    )
+
+
+def downgrade() -> None:
+    op.drop_constraint(op.f("fk_users_photo_id"), "users", type_="foreignkey")
+    op.drop_table("tracks")
+    op.drop_table("session_photos")
+    op.drop_table("session_companions")
+    op.drop_table("training_sessions")
+    op.drop_table("horse_members")
+    op.drop_table("horse_follows")
+    op.drop_table("horses")
+    op.drop_table("user_follows")
+    op.drop_table("session_tombstones")
+    op.drop_table("photos")
+    op.drop_table("blocks")
+    op.drop_table("auth_sessions")
+    op.drop_table("users")
+    op.drop_table("stables")
+    op.drop_table("rate_limit_counters")

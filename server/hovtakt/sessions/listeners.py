@@ -1,0 +1,29 @@
+"""Where other domains react to a session: add a function to one of the lists.
+
+Listeners run in order, in the request's transaction, after the change is flushed. The session has
+`sections` and `companions` loaded. A listener's module must not import `sessions.service`.
+"""
+
+from collections.abc import Awaitable, Callable
+
+from hovtakt.context import Context
+from hovtakt.sessions.models import TrainingSession
+
+SessionListener = Callable[[Context, TrainingSession], Awaitable[None]]
+
+# Called once per session; a repeated POST does not call them again.
+SAVED_LISTENERS: list[SessionListener] = []
+
+# Called after an edit, a change of visibility or a correction. Retries repeat the call.
+EDITED_LISTENERS: list[SessionListener] = []
+
+# Called once, when the row and those that cascade from it are gone.
+DELETED_LISTENERS: list[SessionListener] = []
+
+
+async def call_listeners(
+    context: Context, listeners: list[SessionListener], training_session: TrainingSession
+) -> None:
+    await context.db_session.flush()
+    for listener in listeners:
+        await listener(context, training_session)

@@ -1,0 +1,114 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import Select, case, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload, selectinload, undefer
+
+from hovtakt.horses.queries import HORSE_SUMMARY_OPTIONS
+from hovtakt.pagination import TIMESTAMP_CURSOR, Keyset
+from hovtakt.sessions.access import is_author_or_member, is_session_visible
+from hovtakt.sessions.models import (
+    SessionCompanion,
+    SessionPhoto,
+    SessionTombstone,
+    TrainingSession,
+)
+from hovtakt.tracks.models import StoredTrack
+from hovtakt.tracks.schemas import PreviewLine
+from hovtakt.users.models import User
+from hovtakt.users.queries import USER_NAME_KEYSET, USER_SUMMARY_OPTIONS, select_user_summaries
+
+DIARY_KEYSET = Keyset(
+    columns=(TrainingSession.started_at, TrainingSession.id),
+    cursor_type=TIMESTAMP_CURSOR,
+    is_descending=True,
+)
+
+_SUMMARY_OPTIONS = (
+    joinedload(TrainingSession.rider, innerjoin=True).options(*USER_SUMMARY_OPTIONS),
+    joinedload(TrainingSession.horse).options(*HORSE_SUMMARY_OPTIONS),
+    selectinload(TrainingSession.photo_attachments).joinedload(SessionPhoto.photo),
+)
+
+SummarySelect = Select[TrainingSession, list[PreviewLine] | None]
+
+
+def select_session_summaries(viewer_id: UUID) -> SummarySelect:
+    """Select the sessions that the viewer may see, each with the preview that they may see."""
+    route_preview = case(
+        (is_author_or_member(viewer_id), StoredTrack.full_preview),
+        else_=StoredTrack.trimmed_preview,
+    )
+    return (
+        select(TrainingSession, route_preview)
+        .outerjoin(TrainingSession.track)
+        .where(is_session_visible(viewer_id))
+        .options(*_SUMMARY_OPTIONS)
+    )
+
+
+def select_horse_sessions(*, viewer_id: UUID, horse_id: UUID) -> SummarySelect:
+    return select_session_summaries(viewer_id).where(TrainingSession.horse_id == horse_id)
+
+
+def select_rider_sessions(*, viewer_id: UUID, rider_id: UUID) -> SummarySelect:
+    return select_session_summaries(viewer_id).where(TrainingSession.rider_id == rider_id)
+
+
+async def find_session_detail(
+    db_session: AsyncSession, *, viewer_id: UUID, session_id: UUID
+) -> tuple[TrainingSession, list[PreviewLine] | None] | None:
+    result = await db_session.execute(
+        select_session_summaries(viewer_id)
+        .where(TrainingSession.id == session_id)
+        .options(undefer(TrainingSession.sections), undefer(TrainingSession.program_runs))
+        .execution_options(populate_existing=True)
+    )
+    return result.one_or_none()
+
+
+async def find_session_for_edit(
+    db_session: AsyncSession, *, viewer_id: UUID, session_id: UUID
+) -> TrainingSession | None:
+    return await db_session.scalar(
+        select(TrainingSession)
+        .where(TrainingSession.id == session_id, is_session_visible(viewer_id))
+        .options(
+            undefer(TrainingSession.sections),
+            selectinload(TrainingSession.photo_attachments),
+            selectinload(TrainingSession.companions),
+        )
+    )
+
+
+async def find_rider_id(db_session: AsyncSession, *, session_id: UUID) -> UUID | None:
+    """Return the author of a session, whatever its visibility."""
+    return await db_session.scalar(
+        select(TrainingSession.rider_id).where(TrainingSession.id == session_id)
+    )
+
+
+async def list_companions(
+    db_session: AsyncSession, *, viewer_id: UUID, session_id: UUID
+) -> Sequence[User]:
+    companions = await db_session.scalars(
+        select_user_summaries(viewer_id)
+        .join(SessionCompanion, SessionCompanion.user_id == User.id)
+        .where(SessionCompanion.session_id == session_id)
+        .order_by(*USER_NAME_KEYSET.columns)
+    )
+    return companions.all()
+
+
+async def has_tombstone(db_session: AsyncSession, *, rider_id: UUID, session_id: UUID) -> bool:
+    return await db_session.get(SessionTombstone, (rider_id, session_id)) is not None
+
+
+async def insert_tombstone(db_session: AsyncSession, *, rider_id: UUID, session_id: UUID) -> None:
+    await db_session.execute(
+        insert(SessionTombstone)
+        .values(rider_id=rider_id, session_id=session_id)
+        .on_conflict_do_nothing()
+    )

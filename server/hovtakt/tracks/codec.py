@@ -1,0 +1,55 @@
+import zlib
+from collections.abc import Sequence
+from itertools import accumulate
+from typing import NamedTuple
+
+import polyline
+
+from hovtakt.errors import InvalidFieldError
+from hovtakt.geometry import Coordinate
+from hovtakt.tracks.schemas import Track, TrackSegment
+
+COORDINATE_PRECISION = 6
+
+
+class TrackPoint(NamedTuple):
+    coordinate: Coordinate
+    offset_s: float
+
+
+def encode_coordinates(coordinates: Sequence[Coordinate]) -> str:
+    return polyline.encode(list(coordinates), COORDINATE_PRECISION)
+
+
+def decode_points(segment: TrackSegment) -> list[TrackPoint]:
+    """Return the points with their riding times. Raise a 422 for an inconsistent segment."""
+    coordinates = polyline.decode(segment.polyline, COORDINATE_PRECISION)
+    if len(coordinates) != len(segment.time_deltas_ms):
+        raise InvalidFieldError(
+            "track",
+            f"polyline has {len(coordinates)} points, timeDeltasMs {len(segment.time_deltas_ms)}",
+        )
+    if any(abs(lat) > 90 or abs(lng) > 180 for lat, lng in coordinates):
+        raise InvalidFieldError("track", "latitudes must be within ±90 and longitudes within ±180")
+    return [
+        TrackPoint(coordinate, segment.start_s + time_ms / 1000)
+        for coordinate, time_ms in zip(coordinates, accumulate(segment.time_deltas_ms), strict=True)
+    ]
+
+
+def compress_track(track: Track) -> bytes:
+    """Store speeds to 0.1 m/s and accuracies to 1 m; finer digits are incompressible noise."""
+    segments = [
+        segment.model_copy(
+            update={
+                "speeds_ms": [round(speed_ms * 10) / 10 for speed_ms in segment.speeds_ms],
+                "accuracies_m": [round(accuracy_m) for accuracy_m in segment.accuracies_m],
+            }
+        )
+        for segment in track.segments
+    ]
+    return zlib.compress(Track(segments=segments).model_dump_json().encode())
+
+
+def decompress_track(compressed_track: bytes) -> Track:
+    return Track.model_validate_json(zlib.decompress(compressed_track))

@@ -1,0 +1,16 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, select, union_all
+
+from hovtakt.blocks.models import Block
+from hovtakt.users.models import User
+
+
+def is_user_visible(user_id: SQLColumnExpression[UUID], viewer_id: UUID) -> ColumnElement[bool]:
+    """True unless the user in column `user_id` is deleted, or a block separates the two."""
+    hidden_user_ids = union_all(
+        select(Block.blocked_id).where(Block.blocker_id == viewer_id).correlate(None),
+        select(Block.blocker_id).where(Block.blocked_id == viewer_id).correlate(None),
+        select(User.id).where(User.deleted_at.is_not(None)).correlate(None),
+    )
+    return user_id.not_in(hidden_user_ids)

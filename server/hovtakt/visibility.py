@@ -1,0 +1,7 @@
+from enum import StrEnum
+
+
+class Visibility(StrEnum):
+    PRIVATE = "private"
+    FOLLOWERS = "followers"
+    PUBLIC = "public"
