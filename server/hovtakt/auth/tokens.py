@@ -17,7 +17,7 @@ def encode_access_token(context: Context, *, user_id: UUID, auth_session_id: UUI
         "sid": str(auth_session_id),
         "exp": context.now + ACCESS_TOKEN_LIFETIME,
     }
-    return jwt.encode(claims, context.settings.secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, _load_key(context), ALGORITHM)
 
 
 def decode_access_token(context: Context, access_token: str) -> UUID:
@@ -25,7 +25,7 @@ def decode_access_token(context: Context, access_token: str) -> UUID:
     try:
         claims = jwt.decode(
             access_token,
-            context.settings.secret_key.get_secret_value(),
+            _load_key(context),
             algorithms=[ALGORITHM],
             # PyJWT would compare `exp` with the system time instead of the injected clock.
             options={"require": ["sid", "exp"], "verify_exp": False},
@@ -40,3 +40,7 @@ def decode_access_token(context: Context, access_token: str) -> UUID:
 def hash_token(token: str) -> str:
     """Hash a random token for storage. Its entropy makes a salt and a slow hash unnecessary."""
     return hashlib.sha256(token.encode()).hexdigest()
+
+
+def _load_key(context: Context) -> jwt.Key:
+    return jwt.Key.load(context.settings.secret_key.get_secret_value(), ALGORITHM)
