@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { XMLBuilder } from 'fast-xml-parser';
 
+import { MAX_STANDING_SPEED_MS } from '../recording/fixFilter';
 import { COORDINATE_PRECISION, decodeTrack } from '../recording/trackCodec';
 
 const GPX_MIME_TYPE = 'application/gpx+xml';
@@ -17,11 +18,15 @@ const NON_XML_CHARACTERS = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFF
 const builder = new XMLBuilder({ ignoreAttributes: false, suppressEmptyNode: true });
 
 function buildPointNode({ lat, lng, timestampMs, speedMs }) {
+  // A stored point counts towards the distance, so an import must not skip it as standing still.
+  const hasSpeed = speedMs > MAX_STANDING_SPEED_MS;
   return {
     '@_lat': lat.toFixed(COORDINATE_PRECISION),
     '@_lon': lng.toFixed(COORDINATE_PRECISION),
     time: new Date(timestampMs).toISOString(),
-    extensions: { 'gpxtpx:TrackPointExtension': { 'gpxtpx:speed': speedMs } },
+    extensions: hasSpeed
+      ? { 'gpxtpx:TrackPointExtension': { 'gpxtpx:speed': speedMs } }
+      : undefined,
   };
 }
 

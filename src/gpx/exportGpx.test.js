@@ -30,6 +30,15 @@ test('a round trip keeps distance and duration', async () => {
   });
 });
 
+test('a round trip keeps the distance of slow movement with no reported speed', async () => {
+  const { recorder, clock, emitFix } = await startRecorderHarness();
+  emitFix({ northM: 0, speedMs: -1 });
+  clock.advance(40_000);
+  emitFix({ northM: 8, speedMs: -1 });
+
+  expect(reimportSession(recorder.getResult()).result.distanceM).toBe(8);
+});
+
 test('a round trip keeps pauses', async () => {
   const { recorder } = await recordRide();
 

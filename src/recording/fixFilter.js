@@ -4,7 +4,7 @@ import { roundTo } from './roundTo';
 import { COORDINATE_PRECISION } from './trackCodec';
 
 export const MAX_ACCURACY_M = 25;
-const MAX_STANDING_SPEED_MS = 0.3;
+export const MAX_STANDING_SPEED_MS = 0.3;
 const MIN_STANDING_RADIUS_M = 10;
 const RELOCATION_FIX_COUNT = 3;
 
