@@ -10,6 +10,8 @@ const BOUNDARIES = [
 const MIN_RANGE_WIDTH_MS = 0.5;
 const SEARCH_STEP_MS = 0.1;
 const MIN_CORRECTION_COUNT = 2;
+/** The mean speed of a shorter section is mostly that of its transitions. */
+const MIN_CORRECTION_DURATION_S = 20;
 const CORRECTION_WEIGHT = 3;
 const MAX_WEIGHTED_DURATION_S = 120;
 /** Speed within a section is taken to vary by this share of its mean. */
@@ -36,7 +38,7 @@ function calculateCost(sections, slowerGaits, boundaryMs) {
 /** Lists the speeds that at least two corrections support as a boundary, nearest the default first. */
 function listCandidates(sections, { slowerGaits, minMs, maxMs }, defaultMs) {
   const corrections = sections
-    .filter(section => section.userCorrected)
+    .filter(section => section.userCorrected && section.durationS >= MIN_CORRECTION_DURATION_S)
     .sort((first, second) => first.avgSpeedMs - second.avgSpeedMs);
   const slower = corrections.filter(({ gait }) => slowerGaits.includes(gait));
   const faster = corrections.filter(({ gait }) => !slowerGaits.includes(gait));

@@ -56,6 +56,14 @@ test('raises the boundary over corrected fast walk', () => {
   expect(getToltRange(buildSections('walk', [2.2, 2.2])).minSpeedMs).toBe(2.4);
 });
 
+test('moves no boundary for corrected sections of under 20 s', () => {
+  expect(getToltRange(buildSections('walk', [2.2, 2.2], { durationS: 19 })).minSpeedMs).toBe(2);
+});
+
+test('moves no boundary for corrections within 5 % of it', () => {
+  expect(getToltRange(buildSections('tolt', [4.6, 4.7])).maxSpeedMs).toBe(4.5);
+});
+
 test('takes no evidence from rides without a correction', () => {
   const uncorrected = buildSections('canter', Array(30).fill(6), { sessionId: 'ride-2' });
 
