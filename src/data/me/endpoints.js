@@ -1,0 +1,3 @@
+export const getMe = api => api.get('/me');
+
+export const updateMe = (api, changes) => api.patch('/me', changes);

@@ -1,0 +1,77 @@
+/** Every query key. A plain array is a prefix that invalidates the keys below it. */
+export const queryKeys = {
+  me: ['me'],
+
+  users: ['users'],
+  user: userId => ['users', 'detail', userId],
+  userSearch: text => ['users', 'search', text],
+  userFollowers: userId => ['users', 'followers', userId],
+  userFollowing: (userId, targetType) => ['users', 'following', userId, targetType],
+  blockedUsers: ['users', 'blocked'],
+  liveContacts: ['users', 'liveContacts'],
+
+  horses: ['horses'],
+  ownHorses: ['horses', 'own'],
+  userHorses: userId => ['horses', 'ofUser', userId],
+  horse: horseId => ['horses', 'detail', horseId],
+  horseSearch: text => ['horses', 'search', text],
+  horseMembers: horseId => ['horses', 'members', horseId],
+
+  results: ['results'],
+  horseResults: horseId => ['results', horseId],
+  assessments: ['assessments'],
+  horseAssessments: horseId => ['assessments', horseId],
+
+  sessions: ['sessions'],
+  session: sessionId => ['sessions', 'detail', sessionId],
+  sessionLists: ['sessions', 'list'],
+  horseSessions: (horseId, filters) => ['sessions', 'list', 'ofHorse', horseId, filters],
+  userSessions: (userId, filters) => ['sessions', 'list', 'ofUser', userId, filters],
+  weeklyStatistics: (horseId, weekStart) => ['sessions', 'weeklyStatistics', horseId, weekStart],
+  horseProgress: (horseId, period) => ['sessions', 'progress', horseId, period],
+  gaitSamples: horseId => ['sessions', 'gaitSamples', horseId],
+  previousProgramRuns: sessionId => ['sessions', 'previousProgramRuns', sessionId],
+  track: sessionId => ['tracks', sessionId],
+
+  plans: ['plans'],
+  plan: (horseId, weekStart) => ['plans', horseId, weekStart],
+  reminders: ['reminders'],
+
+  notifications: ['notifications'],
+  notificationList: ['notifications', 'list'],
+  unreadNotificationCount: ['notifications', 'unreadCount'],
+  notificationSettings: ['notificationSettings'],
+
+  feed: ['feed'],
+  feedList: ['feed', 'list'],
+  feedItem: itemId => ['feed', 'item', itemId],
+  likes: itemId => ['feed', 'likes', itemId],
+  comments: itemId => ['feed', 'comments', itemId],
+
+  stables: ['stables'],
+  stable: stableId => ['stables', 'detail', stableId],
+  stableSearch: text => ['stables', 'search', text],
+  stableMembers: stableId => ['stables', 'members', stableId],
+
+  events: ['events'],
+  eventList: filters => ['events', 'list', filters],
+  event: eventId => ['events', 'detail', eventId],
+  eventParticipants: eventId => ['events', 'participants', eventId],
+
+  challenges: ['challenges'],
+  challengeList: filters => ['challenges', 'list', filters],
+  challenge: challengeId => ['challenges', 'detail', challengeId],
+  leaderboard: (challengeId, kind) => ['challenges', 'leaderboard', challengeId, kind],
+  pendingTags: ['challenges', 'pendingTags'],
+
+  awards: ['awards'],
+  userAwards: userId => ['awards', userId],
+
+  liveShares: ['liveShares'],
+  liveShareList: ['liveShares', 'list'],
+  liveShare: sessionId => ['liveShares', 'detail', sessionId],
+
+  treatCaches: ['treatCaches'],
+  treatCacheList: ['treatCaches', 'list'],
+  treatCacheFinders: cacheId => ['treatCaches', 'finders', cacheId],
+};
