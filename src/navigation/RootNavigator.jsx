@@ -1,0 +1,36 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+
+import { OverlayHost } from '../components/overlays/OverlayHost';
+import { useAppRuntime, UserRuntimeContext } from '../runtime/contexts';
+import { StartupFailureScreen, StartupScreen } from '../screens/Startup/StartupScreen';
+import { SignedInNavigator } from './SignedInNavigator';
+import { SignedOutNavigator } from './SignedOutNavigator';
+
+export function RootNavigator() {
+  const runtime = useAppRuntime();
+  const { status, userRuntime } = useStore(runtime.store);
+
+  if (status === 'starting') {
+    return <StartupScreen />;
+  }
+  if (status === 'failed') {
+    return <StartupFailureScreen onRetry={runtime.start} />;
+  }
+  if (status === 'signedOut') {
+    return (
+      <OverlayHost>
+        <SignedOutNavigator />
+      </OverlayHost>
+    );
+  }
+  return (
+    <UserRuntimeContext key={userRuntime.userId} value={userRuntime}>
+      <QueryClientProvider client={userRuntime.queryClient}>
+        <OverlayHost>
+          <SignedInNavigator />
+        </OverlayHost>
+      </QueryClientProvider>
+    </UserRuntimeContext>
+  );
+}

@@ -1,0 +1,32 @@
+import { accountRoutes } from './account';
+import { feedRoutes } from './feed';
+import { horseRoutes } from './horses';
+import { notificationRoutes } from './notifications';
+import { peopleRoutes } from './people';
+import { planRoutes } from './plan';
+import { programRoutes } from './programs';
+import { recordRoutes } from './record';
+import { sessionRoutes } from './sessions';
+
+/**
+ * Every screen of a signed-in user. Params are ids and other strings, never objects.
+ *
+ * A route has a `name` and a `component`, and optionally:
+ * - `path`: its deep link, such as `horses/:horseId` for hovtakt://horses/…
+ * - `isTabRoot`: it is the first screen of the tab with the same name
+ * - `hasTabBar`: it opens inside the current tab; other routes cover the tab bar
+ * - `isDark`: it is dark in both themes
+ * - `isForm`: it slides up from the bottom
+ * - `options`: further native stack options
+ */
+export const signedInRoutes = [
+  ...accountRoutes,
+  ...feedRoutes,
+  ...horseRoutes,
+  ...notificationRoutes,
+  ...peopleRoutes,
+  ...planRoutes,
+  ...programRoutes,
+  ...recordRoutes,
+  ...sessionRoutes,
+];

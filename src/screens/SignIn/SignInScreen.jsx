@@ -1,0 +1,55 @@
+import emailIcon from '@iconify-icons/mdi/email-outline';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppLogo } from '../../components/AppLogo';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Landscape } from '../../components/Landscape';
+import { Screen } from '../../components/Screen';
+import { Column } from '../../components/Stack';
+import { useAppRuntime } from '../../runtime/contexts';
+import { createThemedStyles, useTheme } from '../../theme';
+import { NIGHT_PALETTE } from '../../theme/landscapePalettes';
+
+export function SignInScreen({ navigation }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const hasExpired = useStore(useAppRuntime().auth.store, state => state.hasExpired);
+
+  return (
+    <Screen isUnderStatusBar contentStyle={styles.content}>
+      <View style={styles.artwork}>
+        <Landscape palette={NIGHT_PALETTE} groundColor={colors.background} />
+      </View>
+      <Column gap="md" style={styles.body}>
+        <AppLogo />
+        <Column gap="xs" style={styles.introduction}>
+          <AppText role="heading" variant="display" style={styles.name}>
+            {t('common.appName')}
+          </AppText>
+          <AppText variant="lead" color="secondaryText">
+            {t('account.tagline')}
+          </AppText>
+        </Column>
+        {hasExpired ? <Banner message={t('account.expired')} /> : null}
+        <Button
+          icon={emailIcon}
+          label={t('account.continueWithEmail')}
+          onPress={() => navigation.navigate('EmailSignIn')}
+        />
+      </Column>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  content: { gap: 0, paddingHorizontal: 0 },
+  artwork: { flex: 1, minHeight: 180, marginBottom: -spacing.xxxl },
+  body: { paddingHorizontal: spacing.xxl },
+  introduction: { marginTop: spacing.xs, marginBottom: spacing.lg },
+  name: { textTransform: 'uppercase' },
+}));
