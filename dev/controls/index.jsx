@@ -1,0 +1,20 @@
+import { Fragment } from 'react';
+import { createRoot } from 'react-dom/client';
+
+import { PhoneControls } from './PhoneControls';
+
+const root = createRoot(document.getElementById('controls'));
+
+function renderControls() {
+  const { preview, performance } = document.querySelector('iframe').contentWindow;
+  if (preview) {
+    root.render(
+      <Fragment key={performance.timeOrigin}>
+        <PhoneControls {...preview} />
+      </Fragment>,
+    );
+  }
+}
+
+window.addEventListener('previewstart', renderControls);
+renderControls();
