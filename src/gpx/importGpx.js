@@ -5,6 +5,7 @@ import {
   MAX_DISTANCE_M,
   MAX_DURATION_MS,
   MAX_POINT_COUNT,
+  MAX_SEGMENT_COUNT,
   MAX_SPEED_MS,
   MAX_START_AHEAD_MS,
 } from '../recording/rideLimits';
@@ -57,7 +58,8 @@ export function importGpx(text, { userId, gaitProfile, nowMs }) {
   if (isAtLimit) {
     throw new GpxError(
       'tooLong',
-      `the track must be under ${MAX_DURATION_MS / 1000} s, ${MAX_DISTANCE_M} m and ${MAX_POINT_COUNT} points`,
+      `the track must be under ${MAX_DURATION_MS / 1000} s, ${MAX_DISTANCE_M} m, ` +
+        `${MAX_POINT_COUNT} points and ${MAX_SEGMENT_COUNT} segments`,
     );
   }
   if (1 - sampleCount / timestampCount > MAX_DROPPED_SHARE) {

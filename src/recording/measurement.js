@@ -1,7 +1,13 @@
 import { calculateDistance } from '../geometry/coordinates';
 import { createFixFilter, MAX_ACCURACY_M } from './fixFilter';
 import { DEFAULT_GAIT_PROFILE } from './gaits';
-import { MAX_DISTANCE_M, MAX_DURATION_MS, MAX_POINT_COUNT, MAX_SPEED_MS } from './rideLimits';
+import {
+  MAX_DISTANCE_M,
+  MAX_DURATION_MS,
+  MAX_POINT_COUNT,
+  MAX_SEGMENT_COUNT,
+  MAX_SPEED_MS,
+} from './rideLimits';
 import { createSectioner } from './sectioner';
 import { createTrackChunks } from './trackChunks';
 import { encodeTrack } from './trackCodec';
@@ -91,7 +97,10 @@ export function createMeasurement(gaitProfile) {
     getStartedAtMs: () => segments[0]?.startedAtMs ?? null,
 
     isAtLimit: timeMs =>
-      timeMs >= MAX_DURATION_MS || distanceM >= MAX_DISTANCE_M || pointCount >= MAX_POINT_COUNT,
+      timeMs >= MAX_DURATION_MS ||
+      distanceM >= MAX_DISTANCE_M ||
+      pointCount >= MAX_POINT_COUNT ||
+      segments.length >= MAX_SEGMENT_COUNT,
 
     getLiveValues: isSpeedCurrent => ({
       distanceM,

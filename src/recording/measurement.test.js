@@ -64,3 +64,9 @@ test('stores at most 100,000 points', () => {
 
   expect(measureFixes(fixes).track.segments[0].timeDeltasMs).toHaveLength(100_000);
 });
+
+test('reaches the limit at 2,000 segments', () => {
+  const segments = Array.from({ length: 2000 }, (_, index) => [buildFix({ timestampMs: index })]);
+
+  expect(measureFixSegments(segments).isAtLimit).toBe(true);
+});
