@@ -24,7 +24,7 @@ export function Landscape({ palette, groundColor }) {
           </LinearGradient>
         </Defs>
         <Rect width="390" height="280" fill={`url(#${gradientId})`} />
-        <Circle cx="272" cy="146" r="30" fill={palette.sun} />
+        <Circle cx="256" cy="140" r="26" fill={palette.sun} />
         {HILL_OUTLINES.map((outline, index) => (
           <Path key={outline} d={closeOutline(outline)} fill={palette.hills[index]} />
         ))}
