@@ -7,6 +7,7 @@ import { planRoutes } from './plan';
 import { programRoutes } from './programs';
 import { recordRoutes } from './record';
 import { sessionRoutes } from './sessions';
+import { syncRoutes } from './sync';
 
 /**
  * Every screen of a signed-in user. Params are ids and other strings, never objects.
@@ -29,4 +30,5 @@ export const signedInRoutes = [
   ...programRoutes,
   ...recordRoutes,
   ...sessionRoutes,
+  ...syncRoutes,
 ];
