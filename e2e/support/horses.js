@@ -1,0 +1,7 @@
+/** Creates a horse that `account` owns, and resolves to its `HorseDetail`. */
+export const createHorse = (account, overrides) =>
+  account.api.post('/horses', { name: 'Hrafna från Åsgården', sex: 'mare', ...overrides });
+
+/** Gives the account `member` the `role` `coowner` or `rider` on `owner`'s horse. */
+export const addHorseMember = ({ owner, horse, member, role }) =>
+  owner.api.put(`/horses/${horse.id}/members/${member.id}`, { role });
