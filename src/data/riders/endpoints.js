@@ -1,0 +1,3 @@
+/** @returns {Promise<{items: import('../schema').UserSummary[], nextCursor: ?string}>} */
+export const searchRiders = (api, { searchText, cursor }) =>
+  api.get('/users', { params: { q: searchText, cursor } });
