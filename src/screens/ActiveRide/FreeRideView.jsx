@@ -1,0 +1,70 @@
+import watchIcon from '@iconify-icons/mdi/watch-variant';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Banner } from '../../components/Banner';
+import { MinimizeRideButton } from '../../components/ride/MinimizeRideButton';
+import { RideControls } from '../../components/ride/RideControls';
+import { RideMap } from '../../components/ride/RideMap';
+import { RideWarnings } from '../../components/ride/RideWarnings';
+import { useRecorderState } from '../../components/ride/useRecorderState';
+import { Screen } from '../../components/Screen';
+import { Column, Row } from '../../components/Stack';
+import { useIsCompact } from '../../hooks/useIsCompact';
+import { getRideStage } from '../../recording/recorderState';
+import { createThemedStyles, useTheme } from '../../theme';
+import { GpsPill } from './GpsPill';
+import { RideReadout } from './RideReadout';
+
+/** The map under a row of pills and a column of banners, and the panel with numbers and controls. */
+export function FreeRideView() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { radii, sizes, spacing } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isCompact = useIsCompact();
+  const isWaiting = useRecorderState(state => getRideStage(state) === 'waiting');
+  const mapPadding = {
+    top: insets.top + sizes.target + spacing.xxxl,
+    bottom: radii.hero + spacing.xxl,
+    left: spacing.xxxl,
+    right: spacing.xxxl,
+  };
+
+  return (
+    <Screen layout="fill" isUnderStatusBar>
+      <View style={styles.mapArea}>
+        <RideMap padding={mapPadding} />
+        <Column gap="sm" style={[styles.mapOverlay, { top: insets.top + spacing.sm }]}>
+          <Row gap="sm">
+            <MinimizeRideButton />
+            <GpsPill />
+          </Row>
+          <RideWarnings />
+          {isWaiting ? (
+            <Banner tone="accent" icon={watchIcon} message={t('record.waitingHint')} />
+          ) : null}
+        </Column>
+      </View>
+      <Column
+        gap={isCompact ? 'lg' : 'xxxl'}
+        style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}
+      >
+        <RideReadout />
+        <RideControls />
+      </Column>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  mapArea: { flex: 1, marginBottom: -radii.hero },
+  mapOverlay: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+  panel: {
+    padding: spacing.xl,
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+    backgroundColor: colors.surface,
+  },
+}));
