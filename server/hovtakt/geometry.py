@@ -18,6 +18,13 @@ def calculate_distance_m(start: Coordinate, end: Coordinate) -> float:
     return 2 * EARTH_RADIUS_M * math.asin(math.sqrt(min(haversine, 1)))
 
 
+def is_within_radius(point: Coordinate, centre: Coordinate, radius_m: float) -> bool:
+    # Latitude alone rules out most points of a track, at a fraction of the cost.
+    if abs(point[0] - centre[0]) * METRES_PER_DEGREE > radius_m:
+        return False
+    return calculate_distance_m(point, centre) <= radius_m
+
+
 def move_coordinate(origin: Coordinate, *, distance_m: float, bearing_rad: float) -> Coordinate:
     """Return the point `distance_m` from `origin`. The bearing runs clockwise from north."""
     origin_lat, angle = math.radians(origin[0]), distance_m / EARTH_RADIUS_M

@@ -9,8 +9,8 @@ TRAIL_NOTES = [
     "Blött i skogen, så vi höll oss mest på vägarna.",
     "Provade nya stigen bakom sjön. Den rider vi igen.",
     "Lång tygel hela vägen hem. Nöjd häst och nöjd ryttare.",
-    "",
-    "",
+    "Jämn tölt i arbetstempo hela vägen till kyrkan.",
+    "Klättring i hygget och trav på mjukt underlag. Bra styrkepass.",
 ]
 ARENA_NOTES = [
     "Lektion i ridhuset. Öppna och sluta i skritt, sedan kort tölt på volt.",

@@ -6,8 +6,8 @@ from hovtakt.tracks.schemas import PreviewLine
 
 MAX_SAMPLE_COUNT = 500
 MIN_TOLERANCE_M = 3
-# The tolerance is about one point on a card of this width.
-PREVIEW_WIDTH = 300
+# The tolerance is one point on a card with this diagonal.
+CARD_DIAGONAL_PT = 450
 
 
 def build_route_preview(lines: list[list[TrackPoint]]) -> list[PreviewLine]:
@@ -17,7 +17,7 @@ def build_route_preview(lines: list[list[TrackPoint]]) -> list[PreviewLine]:
         return []
     step = math.ceil(sum(map(len, drawable_lines)) / MAX_SAMPLE_COUNT)
     sampled_lines = [[*line[:-1:step], line[-1]] for line in drawable_lines]
-    tolerance_m = max(_measure_diagonal_m(sampled_lines) / PREVIEW_WIDTH, MIN_TOLERANCE_M)
+    tolerance_m = max(_measure_diagonal_m(sampled_lines) / CARD_DIAGONAL_PT, MIN_TOLERANCE_M)
     return [_encode_line(_simplify_line(line, tolerance_m)) for line in sampled_lines]
 
 

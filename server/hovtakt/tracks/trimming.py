@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from itertools import groupby
 
-from hovtakt.geometry import Coordinate, calculate_distance_m, move_coordinate
+from hovtakt.geometry import Coordinate, is_within_radius, move_coordinate
 from hovtakt.tracks.codec import TrackPoint, encode_coordinates
 from hovtakt.tracks.schemas import ENCODED_POINT_PATTERN, Track, TrackSegment
 
@@ -41,9 +41,9 @@ def find_public_ranges(lines: list[list[TrackPoint]], privacy_seed: bytes) -> li
     end_centre = calculate_hidden_centre(populated_lines[-1][-1].coordinate, privacy_seed)
 
     def is_public(point: TrackPoint) -> bool:
-        return (
-            calculate_distance_m(point.coordinate, start_centre) > HIDDEN_RADIUS_M
-            and calculate_distance_m(point.coordinate, end_centre) > HIDDEN_RADIUS_M
+        return not (
+            is_within_radius(point.coordinate, start_centre, HIDDEN_RADIUS_M)
+            or is_within_radius(point.coordinate, end_centre, HIDDEN_RADIUS_M)
         )
 
     ranges = []
