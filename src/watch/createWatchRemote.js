@@ -1,3 +1,4 @@
+import { getRideStage } from '../recording/recorderState';
 import { createCommandFilter } from './commandFilter';
 import { buildWatchState, hasUrgentChange, UNAVAILABLE_STATE } from './watchState';
 
@@ -71,7 +72,8 @@ export function createWatchRemote({
     pause: () => recorder.pause(),
     // The recorder would also resume an ended ride, which needs the app in the foreground.
     resume: () => getRideStatus() === 'paused' && recorder.resume(),
-    end: () => recorder.end(),
+    end: () =>
+      getRideStage(recorder.store.getState()) === 'waiting' ? recorder.clear() : recorder.end(),
     startProgram: () => programRunner.startProgram(),
     continueProgram: () => programRunner.continueProgram(),
   };

@@ -1,0 +1,40 @@
+import { buildTrackOverlays } from './trackOverlays';
+
+const gaitColors = { walk: 'grey', tolt: 'blue' };
+const buildChunk = (gait, lats) => ({
+  id: gait,
+  gait,
+  coordinates: lats.map(lat => ({ lat, lng: 17 })),
+});
+const buildOverlays = (trackChunks, position = null) =>
+  buildTrackOverlays({ trackChunks, position, gaitColors });
+
+test('colours each chunk by its gait', () => {
+  const { polylines } = buildOverlays([buildChunk('walk', [59, 60]), buildChunk('tolt', [60, 61])]);
+
+  expect(polylines.map(polyline => polyline.color)).toEqual(['grey', 'blue']);
+});
+
+test('reuses the polyline object of an unchanged chunk', () => {
+  const closedChunk = buildChunk('walk', [59, 60]);
+  const [firstPolyline] = buildOverlays([closedChunk]).polylines;
+
+  const { polylines } = buildOverlays([closedChunk, buildChunk('tolt', [60, 61])]);
+
+  expect(polylines[0]).toBe(firstPolyline);
+});
+
+test('frames the corners of each chunk and the position', () => {
+  const { fitCoordinates } = buildOverlays([buildChunk('walk', [60, 61, 59, 60])], {
+    lat: 62,
+    lng: 17,
+  });
+
+  expect(fitCoordinates.map(({ lat }) => lat)).toEqual([59, 61, 62]);
+});
+
+test('marks only the position before there is a track', () => {
+  const { markers } = buildOverlays([], { lat: 62, lng: 17 });
+
+  expect(markers.map(marker => marker.kind)).toEqual(['position']);
+});
