@@ -1,0 +1,76 @@
+import { hashKey, InfiniteQueryObserver } from '@tanstack/react-query';
+
+import { PERSISTED_QUERY_OPTIONS } from '../queryCache';
+import { queryKeys } from '../queryKeys';
+import { listHorseSessions, listUserSessions } from './endpoints';
+
+const getOwnHorseIds = queryClient =>
+  queryClient.getQueryData(queryKeys.ownHorses)?.items.map(horse => horse.id) ?? [];
+
+const getStorageOptions = (isOwn, filters) =>
+  isOwn && Object.keys(filters).length === 0 ? PERSISTED_QUERY_OPTIONS : {};
+
+/** Returns the options of `usePagedQuery` for a horse's diary. */
+export function buildHorseDiaryQuery({ queryClient }, horseId, filters = {}) {
+  return {
+    ...getStorageOptions(getOwnHorseIds(queryClient).includes(horseId), filters),
+    queryKey: queryKeys.horseSessions(horseId, filters),
+    request: (api, cursor) => listHorseSessions(api, horseId, { ...filters, cursor }),
+  };
+}
+
+/** Returns the options of `usePagedQuery` for a rider's diary. */
+export function buildUserDiaryQuery({ userId }, riderId, filters = {}) {
+  return {
+    ...getStorageOptions(riderId === userId, filters),
+    queryKey: queryKeys.userSessions(riderId, filters),
+    request: (api, cursor) => listUserSessions(api, riderId, { ...filters, cursor }),
+  };
+}
+
+/**
+ * Keeps the user's diary and their horses' diaries fetched, so they are there offline without
+ * having been opened. Returns the function that stops it.
+ */
+export function startDiaryPrefetch(core) {
+  const { api, queryClient, userId } = core;
+  const ownHorsesHash = hashKey(queryKeys.ownHorses);
+  const subscriptionsByHorseId = new Map();
+
+  function observeDiary({ request, ...options }) {
+    const observer = new InfiniteQueryObserver(queryClient, {
+      ...options,
+      queryFn: ({ pageParam }) => request(api, pageParam),
+      initialPageParam: null,
+      getNextPageParam: page => page.nextCursor,
+    });
+    return observer.subscribe(() => {});
+  }
+
+  function observeHorseDiaries(horseIds) {
+    for (const [horseId, unsubscribe] of subscriptionsByHorseId) {
+      if (!horseIds.includes(horseId)) {
+        unsubscribe();
+        subscriptionsByHorseId.delete(horseId);
+      }
+    }
+    for (const horseId of horseIds.filter(id => !subscriptionsByHorseId.has(id))) {
+      subscriptionsByHorseId.set(horseId, observeDiary(buildHorseDiaryQuery(core, horseId)));
+    }
+  }
+
+  const subscriptions = [
+    observeDiary(buildUserDiaryQuery(core, userId)),
+    queryClient.getQueryCache().subscribe(({ type, query }) => {
+      if (type === 'updated' && query.queryHash === ownHorsesHash) {
+        observeHorseDiaries(getOwnHorseIds(queryClient));
+      }
+    }),
+  ];
+  observeHorseDiaries(getOwnHorseIds(queryClient));
+
+  return function stopDiaryPrefetch() {
+    subscriptions.forEach(unsubscribe => unsubscribe());
+    observeHorseDiaries([]);
+  };
+}

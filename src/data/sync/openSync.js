@@ -1,0 +1,34 @@
+import { openOutbox } from '../../sync/openOutbox';
+import { openPhotoStore } from '../../sync/openPhotoStore';
+import { createSessionActions } from '../sessions/createSessionActions';
+import { startDiaryPrefetch } from '../sessions/diaryQueries';
+import { openSessionDefaults } from '../sessions/openSessionDefaults';
+import { outboxKinds } from './outboxKinds';
+
+/** Runs before any form is open. A ride's draft or an unreadable entry may refer to any photo. */
+async function removeUnusedPhotos({ outbox, photoStore, recorder }) {
+  const entries = outbox.store.getState();
+  const { status, hasStorageError } = recorder.store.getState();
+  const mayHaveDraft = status !== 'idle' || hasStorageError;
+  if (!mayHaveDraft && entries.every(entry => entry.status !== 'unreadable')) {
+    await photoStore.removePhotosExcept(entries.flatMap(entry => entry.photoIds));
+  }
+}
+
+/** Opens what one user needs to work offline. `recorder` must already be restored. */
+export async function openSync({ recorder, ...core }) {
+  const photoStore = await openPhotoStore(core);
+  const sessionDefaults = await openSessionDefaults(core);
+  const outbox = await openOutbox({ ...core, photoStore, kinds: outboxKinds });
+  await removeUnusedPhotos({ outbox, photoStore, recorder });
+  const stopDiaryPrefetch = startDiaryPrefetch(core);
+
+  async function dispose() {
+    stopDiaryPrefetch();
+    sessionDefaults.dispose();
+    await outbox.dispose();
+  }
+
+  const sessionActions = createSessionActions({ outbox, photoStore, sessionDefaults });
+  return { outbox, photoStore, sessionDefaults, sessionActions, dispose };
+}

@@ -1,0 +1,8 @@
+import { mediaOutboxKinds } from '../media/outboxKinds';
+import { sessionOutboxKinds } from '../sessions/outboxKinds';
+
+/** Every domain's entry kinds. Their names are stored on the phone, so a name never changes. */
+export const outboxKinds = {
+  ...mediaOutboxKinds,
+  ...sessionOutboxKinds,
+};
