@@ -5,6 +5,9 @@ import hovtakt.blocks.models
 import hovtakt.follows.models
 import hovtakt.horses.models
 import hovtakt.media.models
+import hovtakt.merits.models
+import hovtakt.notifications.models
+import hovtakt.plans.models
 import hovtakt.rate_limits.models
 import hovtakt.sessions.models
 import hovtakt.stables.models

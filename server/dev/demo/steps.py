@@ -1,5 +1,8 @@
 from dev.demo.follows import seed_follows
 from dev.demo.horses import seed_horses
+from dev.demo.merits import seed_merits
+from dev.demo.notifications import seed_notifications
+from dev.demo.plans import seed_plans
 from dev.demo.riders import seed_riders
 from dev.demo.sessions import seed_sessions
 from dev.demo.stables import seed_stables
@@ -11,4 +14,7 @@ DEMO_STEPS = [
     seed_horses,
     seed_follows,
     seed_sessions,
+    seed_merits,
+    seed_plans,
+    seed_notifications,
 ]
