@@ -53,7 +53,10 @@ export default defineConfig(({ mode }) => ({
     minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
-    rolldownOptions: { input: `${import.meta.dirname}/phone.html`, moduleTypes: { '.js': 'jsx' } },
+    rolldownOptions: {
+      input: ['index', 'phone'].map(page => `${import.meta.dirname}/${page}.html`),
+      moduleTypes: { '.js': 'jsx' },
+    },
   },
   server: SERVER_OPTIONS,
   preview: SERVER_OPTIONS,

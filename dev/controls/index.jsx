@@ -2,6 +2,7 @@ import { Fragment } from 'react';
 import { createRoot } from 'react-dom/client';
 
 import { PhoneControls } from './PhoneControls';
+import { WatchControls } from './WatchControls';
 
 const root = createRoot(document.getElementById('controls'));
 
@@ -11,6 +12,7 @@ function renderControls() {
     root.render(
       <Fragment key={performance.timeOrigin}>
         <PhoneControls {...preview} />
+        <WatchControls {...preview} />
       </Fragment>,
     );
   }

@@ -1,6 +1,6 @@
 from pathlib import Path
 
-from pydantic import Field, PostgresDsn, SecretStr
+from pydantic import Field, HttpUrl, PostgresDsn, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -17,3 +17,4 @@ class Settings(DatabaseSettings):
 
     secret_key: SecretStr = Field(min_length=32)
     media_directory: Path
+    studbook_url: HttpUrl | None = None

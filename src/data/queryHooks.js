@@ -10,16 +10,20 @@ export function useApiQuery({ request, ...options }) {
 
 const flattenPages = data => data.pages.flatMap(page => page.items);
 
-/** Reads a cursor-paginated list with `request(api, cursor)`. `data` is the items of all pages. */
-export function usePagedQuery({ request, ...options }) {
-  const { api } = useUserRuntime();
-  return useInfiniteQuery({
+/** The options of `usePagedQuery`, for prefetching outside React. */
+export function buildPagedQueryOptions(api, { request, ...options }) {
+  return {
     select: flattenPages,
     ...options,
     queryFn: ({ pageParam }) => request(api, pageParam),
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
-  });
+  };
+}
+
+/** Reads a cursor-paginated list with `request(api, cursor)`. `data` is the items of all pages. */
+export function usePagedQuery(options) {
+  return useInfiniteQuery(buildPagedQueryOptions(useUserRuntime().api, options));
 }
 
 /**

@@ -19,6 +19,7 @@ export const queryKeys = {
 
   results: ['results'],
   horseResults: horseId => ['results', horseId],
+  assessmentTotals: marks => ['assessmentTotals', marks],
   assessments: ['assessments'],
   horseAssessments: horseId => ['assessments', horseId],
 

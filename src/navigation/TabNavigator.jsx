@@ -9,7 +9,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/Icon';
-import { useServices } from '../runtime/contexts';
+import { RideBarLayout } from '../components/ride/RideBar';
+import { useServices, useUserRuntime } from '../runtime/contexts';
 import { createThemedStyles, useTheme } from '../theme';
 import { signedInRoutes } from './routes';
 import { RouteStack } from './RouteStack';
@@ -36,6 +37,8 @@ const TABS = Object.entries(TAB_ICONS).map(([name, icon]) => {
   };
 });
 
+const renderRideBarLayout = ({ children }) => <RideBarLayout>{children}</RideBarLayout>;
+
 function TabBarBackground() {
   const styles = useStyles();
   const { BlurView } = useServices().views;
@@ -52,8 +55,10 @@ export function TabNavigator() {
   const styles = useStyles();
   const { colors, sizes } = useTheme();
   const insets = useSafeAreaInsets();
+  const hasUnsavedRide = useUserRuntime().recorder.store.getState().status !== 'idle';
   return (
     <Tabs.Navigator
+      initialRouteName={hasUnsavedRide ? 'RecordTab' : 'FeedTab'}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.onFill,
@@ -70,6 +75,7 @@ export function TabNavigator() {
           key={name}
           name={`${name}Tab`}
           component={TabStack}
+          layout={name === 'Record' ? undefined : renderRideBarLayout}
           options={{ title: t(`common.tabs.${name}`), tabBarIcon: renderIcon }}
         />
       ))}
