@@ -3,11 +3,12 @@ import showIcon from '@iconify-icons/mdi/eye-outline';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import fieldLimits from '../../data/fieldLimits.json';
 import { RoundIconButton } from '../RoundIconButton';
 import { FormTextField } from './FormTextField';
 
 const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/;
-const minLength = 8;
+const { minLength } = fieldLimits.SignUpRequest.password;
 
 /** The form's `email` field. */
 export function EmailField(props) {
