@@ -3,7 +3,7 @@
 from typing import Annotated
 
 from fastapi import Query
-from sqlalchemy import ColumnElement, Computed, Index, SQLColumnExpression, and_, func, true
+from sqlalchemy import ColumnElement, Computed, Index, SQLColumnExpression, and_, func, select, true
 from sqlalchemy.orm import MappedColumn, mapped_column
 
 from hovtakt.schemas import MAX_NAME_LENGTH, NO_NUL_PATTERN
@@ -34,5 +34,6 @@ def create_search_index(search_column_name: str) -> Index:
 
 def matches_search(search_column: SQLColumnExpression[str], query: str) -> ColumnElement[bool]:
     """True where `search_column` contains every word of `query`. LIKE wildcards are literal."""
-    conditions = [search_column.like(func.build_search_pattern(word)) for word in query.split()]
-    return and_(true(), *conditions)
+    # Outside a subquery, a generic plan would build the pattern again for every row.
+    patterns = [select(func.build_search_pattern(word)).scalar_subquery() for word in query.split()]
+    return and_(true(), *(search_column.like(pattern) for pattern in patterns))
