@@ -6,6 +6,11 @@ import { AppText } from '../AppText';
 import { GaitDot } from '../GaitBar';
 import { Row } from '../Stack';
 
+export function formatShare(t, share) {
+  const percent = Math.round(share * 100);
+  return percent === 0 ? t('sessions.shareBelowOnePercent') : t('sessions.share', { percent });
+}
+
 /** Names the colours of a `GaitBar` or a route, with each gait's share of the time. */
 export function GaitLegend({ gaitRuns }) {
   const { t } = useTranslation();
@@ -19,9 +24,7 @@ export function GaitLegend({ gaitRuns }) {
             {t(`common.gaits.${gait}`)}
           </AppText>
           <AppText variant="caption" color="text" style={styles.share}>
-            {share < 0.005
-              ? t('sessions.shareBelowOnePercent')
-              : t('sessions.share', { percent: Math.round(share * 100) })}
+            {formatShare(t, share)}
           </AppText>
         </Row>
       ))}

@@ -1,3 +1,4 @@
+import { getShortHorseName } from '../../data/horses/horseNames';
 import { dayjs } from '../../i18n/dates';
 
 const DAY_PERIODS = [
@@ -28,6 +29,6 @@ export function formatSessionTitle(t, session) {
     program: session.classProgramId?.toUpperCase(),
   });
   return session.horse
-    ? t('sessions.titles.withHorse', { title, horse: session.horse.name.split(/ fr[åá]n? /)[0] })
+    ? t('sessions.titles.withHorse', { title, horse: getShortHorseName(session.horse.name) })
     : title;
 }

@@ -1,0 +1,58 @@
+import { createAccount, signInToDemoAccount } from '../support/accounts';
+import { test } from '../support/fixtures';
+import { createHorse } from '../support/horses';
+import { recordRide, rideLegs, startRide } from '../support/record';
+import { scrollToHeading, VARIED_LEGS } from '../support/sessions';
+
+test('quick log', async ({ phone, captureScreen }) => {
+  const distanceLabel = phone.t('sessions.figures.distance');
+  await phone.launch(await signInToDemoAccount());
+  await phone.openLink('quick-log');
+  await phone.fillField(distanceLabel, '6,5');
+  await phone.chooseOption('45 min');
+  await captureScreen('sessions-quick-log');
+
+  await phone.fillField(distanceLabel, '450,25');
+  await phone.fillField(phone.t('sessions.figures.minutes'), '');
+  await phone.pressButton(phone.t('sessions.quickLog.save'));
+  await captureScreen('sessions-quick-log-errors');
+});
+
+test('forms of a new rider', async ({ phone, captureScreen }) => {
+  await phone.launch(await createAccount());
+  await phone.openLink('quick-log');
+  await captureScreen('sessions-quick-log-no-horse');
+
+  await phone.openLink('save-ride');
+  await captureScreen('sessions-save-empty');
+});
+
+test('quick log while the horses load', async ({ phone, captureScreen }) => {
+  await phone.stallRequests('/horses');
+  await phone.launch(await createAccount());
+  await phone.openLink('quick-log');
+  await captureScreen('sessions-quick-log-loading', { isLoading: true });
+});
+
+test('save ride', async ({ phone, captureScreen }) => {
+  await phone.launch(await signInToDemoAccount());
+  await recordRide(phone, VARIED_LEGS);
+  await phone.getByRole('button', phone.t('sessions.saveRide.resume')).waitFor();
+  await captureScreen('sessions-save');
+
+  await scrollToHeading(phone, 'sessions.sections.title');
+  await captureScreen('sessions-save-sections');
+});
+
+test('killed ride without GPS whose horse is gone', async ({ phone, captureScreen }) => {
+  const account = await createAccount();
+  const horse = await createHorse(account);
+  await phone.launch(account);
+  await phone.configureSimulation({ hasSignal: false });
+  await startRide(phone);
+  await rideLegs(phone);
+  await account.api.delete(`/horses/${horse.id}`);
+  await phone.restart();
+  await phone.getByText(phone.t('sessions.saveRide.noHorse')).waitFor();
+  await captureScreen('sessions-save-recovered');
+});

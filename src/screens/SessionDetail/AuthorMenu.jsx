@@ -1,0 +1,86 @@
+import menuIcon from '@iconify-icons/mdi/dots-horizontal';
+import editIcon from '@iconify-icons/mdi/pencil-outline';
+import deleteIcon from '@iconify-icons/mdi/trash-can-outline';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet } from '../../components/overlays/ActionSheet';
+import { useConfirmation } from '../../components/overlays/ConfirmationDialog';
+import { useToast } from '../../components/overlays/Toast';
+import { RoundIconButton } from '../../components/RoundIconButton';
+import { formatSessionTitle } from '../../components/sessions/formatSessionTitle';
+import { VISIBILITY_ICONS } from '../../components/sessions/sessionIcons';
+import { useSessionActions } from '../../data/sessions/hooks';
+import { VisibilitySheet } from './VisibilitySheet';
+
+export function AuthorMenu({ session }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+  const { showToast, showErrorToast } = useToast();
+  const { deleteSession } = useSessionActions();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isVisibilityOpen, setIsVisibilityOpen] = useState(false);
+
+  async function handleDelete() {
+    const isConfirmed = await requestConfirmation({
+      title: t('sessions.delete.title'),
+      message: t('sessions.delete.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    try {
+      await deleteSession(session);
+      showToast(t('sessions.delete.done'));
+      navigation.goBack();
+    } catch (error) {
+      showErrorToast(error);
+    }
+  }
+
+  const actions = [
+    {
+      label: t('common.edit'),
+      description: t('sessions.edit.description'),
+      icon: editIcon,
+      onPress: () => navigation.navigate('SessionEdit', { sessionId: session.id }),
+    },
+    {
+      label: t('sessions.visibility.change'),
+      description: t(`sessions.visibility.${session.visibility}.name`),
+      icon: VISIBILITY_ICONS[session.visibility],
+      onPress: () => setIsVisibilityOpen(true),
+    },
+    {
+      label: t('sessions.delete.action'),
+      icon: deleteIcon,
+      isDestructive: true,
+      onPress: handleDelete,
+    },
+  ];
+
+  return (
+    <>
+      <RoundIconButton
+        icon={menuIcon}
+        variant="overlay"
+        label={t('common.moreActions')}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      {isMenuOpen ? (
+        <ActionSheet
+          title={formatSessionTitle(t, session)}
+          actions={actions}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      ) : null}
+      {isVisibilityOpen ? (
+        <VisibilitySheet session={session} onClose={() => setIsVisibilityOpen(false)} />
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import hiddenIcon from '@iconify-icons/mdi/shield-home-outline';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../components/Banner';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { PhotoGrid } from '../../components/photos/PhotoGrid';
+import { Screen } from '../../components/Screen';
+import { RideSectionList } from '../../components/sessions/RideSectionList';
+import { SyncStatusBanner } from '../../components/sync/SyncStatusBanner';
+import { useRefreshControl } from '../../components/useRefreshControl';
+import { useSessionActions } from '../../data/sessions/hooks';
+import { useUserRuntime } from '../../runtime/contexts';
+import { GaitShares } from './GaitShares';
+import { SessionHero } from './SessionHero';
+import { SessionNotesCard } from './SessionNotesCard';
+import { SessionTopBar } from './SessionTopBar';
+import { SpeedCard } from './SpeedCard';
+import { useSessionRoute } from './useSessionRoute';
+
+const SOLID_BAR_SCROLL_OFFSET = 120;
+
+export function SessionContent({ query }) {
+  const { t } = useTranslation();
+  const { userId } = useUserRuntime();
+  const { correctSections } = useSessionActions();
+  const session = query.data;
+  const { trackQuery, trackPointLists, routePointLists, isTrimmed } = useSessionRoute(session);
+  const refreshControl = useRefreshControl(query.refetch);
+  const [isScrolled, setIsScrolled] = useState(false);
+
+  const isAuthor = session.rider.id === userId;
+  const hasRoute = routePointLists.length > 0;
+
+  return (
+    <Screen layout="fill">
+      <SessionTopBar session={session} isAuthor={isAuthor} isSolid={isScrolled} />
+      <RideSectionList
+        sections={session.sections}
+        onCorrect={isAuthor ? corrections => correctSections(session, corrections) : null}
+        refreshControl={refreshControl}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolled(nativeEvent.contentOffset.y > SOLID_BAR_SCROLL_OFFSET)
+        }
+      >
+        <SessionHero session={session} pointLists={routePointLists} />
+        {session.syncStatus === 'synced' ? <OfflineBanner query={query} /> : null}
+        <SyncStatusBanner recordId={session.id} />
+        {isTrimmed ? (
+          <Banner
+            tone="accent"
+            icon={hiddenIcon}
+            message={t(hasRoute ? 'sessions.detail.trimmed' : 'sessions.detail.hidden')}
+          />
+        ) : null}
+        {trackQuery.data && !hasRoute && !isTrimmed && session.source === 'gps' ? (
+          <Banner tone="accent" message={t('sessions.detail.noTrack')} />
+        ) : null}
+        <SessionNotesCard session={session} isAuthor={isAuthor} />
+        <PhotoGrid photos={session.photos} />
+        {hasRoute ? (
+          <SpeedCard session={session} trackQuery={trackQuery} pointLists={trackPointLists} />
+        ) : null}
+        {session.sections.length > 1 ? <GaitShares sections={session.sections} /> : null}
+      </RideSectionList>
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet } from '../../components/overlays/BottomSheet';
+import { SaveButton } from '../../components/sessions/SaveButton';
+import { VisibilityPicker } from '../../components/sessions/VisibilityPicker';
+import { useSessionActions } from '../../data/sessions/hooks';
+
+export function VisibilitySheet({ session, onClose }) {
+  const { t } = useTranslation();
+  const { changeVisibility } = useSessionActions();
+  const [visibility, setVisibility] = useState(session.visibility);
+
+  async function handleSave() {
+    await changeVisibility(session, visibility);
+    onClose();
+  }
+
+  return (
+    <BottomSheet
+      title={t('sessions.visibility.change')}
+      onClose={onClose}
+      footer={<SaveButton label={t('common.save')} onSave={handleSave} />}
+    >
+      <VisibilityPicker value={visibility} onChange={setVisibility} />
+    </BottomSheet>
+  );
+}
