@@ -1,3 +1,8 @@
+import { getUserStoragePath } from '../../src/runtime/userStorage';
+import { createAccount } from './accounts';
+import { expect } from './fixtures';
+import { createHorse } from './horses';
+
 const DEFAULT_LEGS = [{ durationS: 120, speedMs: 3.5 }];
 
 /** Starts a ride from any tab, with the choices that the Record tab has. */
@@ -21,4 +26,34 @@ export async function recordRide(phone, legs) {
   await startRide(phone);
   await rideLegs(phone, legs);
   await endRide(phone);
+}
+
+/** Launches the app for a new rider with one horse, and stops the app's clock. */
+export async function launchWithHorse(phone, horseOverrides) {
+  const account = await createAccount({ language: phone.language });
+  const horse = await createHorse(account, horseOverrides);
+  await phone.launch(account);
+  await phone.configureSimulation({ clockRate: 0 });
+  return { account, horse };
+}
+
+export const setLocationPermission = (phone, permission) =>
+  phone.page.evaluate(
+    value => window.preview.services.geolocation.setPermission(value),
+    permission,
+  );
+
+/** `rideLegs` outruns the disk, so wait for this before killing the app. */
+export async function waitUntilJournaled(phone, { userId, durationS }) {
+  const readLastEventTimeMs = () =>
+    phone.page.evaluate(
+      async directory => {
+        const { fileStorage } = window.preview.services;
+        const [name] = await fileStorage.listFiles(directory);
+        const text = await fileStorage.readText(`${directory}/${name}`);
+        return JSON.parse(text.trim().split('\n').at(-1)).timeMs;
+      },
+      getUserStoragePath(userId, 'recording'),
+    );
+  await expect.poll(readLastEventTimeMs).toBeGreaterThanOrEqual(durationS * 1000);
 }

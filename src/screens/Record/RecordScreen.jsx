@@ -1,9 +1,39 @@
-import { useTranslation } from 'react-i18next';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
 
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { useRecorderState } from '../../components/ride/useRecorderState';
+import { useUserRuntime } from '../../runtime/contexts';
+import { CurrentRideView } from './CurrentRideView';
+import { RideSetupView } from './RideSetupView';
 
-export function RecordScreen() {
-  const { t } = useTranslation();
-  return <Screen header={<ScreenHeader title={t('common.tabs.Record')} dismissal="none" />} />;
+/** The params `horseId`, `planItemId`, `planWeekStart` and `mode` preset the next ride. */
+export function RecordScreen({ navigation, route: { params } }) {
+  const { recorder, rideDraft } = useUserRuntime();
+  const hasRide = useRecorderState(state => state.status !== 'idle');
+
+  useEffect(() => {
+    if (params?.horseId) {
+      const { horseId, planItemId, planWeekStart, mode } = params;
+      const planItem =
+        planItemId && planWeekStart ? { id: planItemId, weekStart: planWeekStart, horseId } : null;
+      rideDraft.updateChoices({ horseId, planItem, mode: mode === 'program' ? mode : 'free' });
+      // A tab keeps its params, and these apply to one ride only.
+      navigation.replaceParams({});
+    }
+  }, [navigation, params, rideDraft]);
+
+  // Navigation follows the recorder, because the watch also starts rides.
+  useFocusEffect(
+    useCallback(
+      () =>
+        recorder.store.subscribe(({ rideId }, previousState) => {
+          if (rideId && !previousState.rideId) {
+            navigation.navigate('ActiveRide');
+          }
+        }),
+      [navigation, recorder],
+    ),
+  );
+
+  return hasRide ? <CurrentRideView /> : <RideSetupView />;
 }
