@@ -72,6 +72,9 @@ class TrainingSession(Base):
     is_imported: Mapped[bool]
     class_program_id: Mapped[str | None]
     completed_program_count: Mapped[int]
+    # No foreign key: the item may be removed before a ride saved offline arrives.
+    plan_item_id: Mapped[UUID | None]
+    plan_week_start: Mapped[date | None]
     created_at: Mapped[datetime]
 
     # Deferred, because lists do not need them. As rows, sections would outweigh the track.

@@ -38,6 +38,11 @@ class SessionCreate(RequestSchema):
         default_factory=list, max_length=limits.MAX_PROGRAM_RUN_COUNT
     )
     is_imported: bool = False
+    plan_item_id: UUID | None = None
+    plan_week_start: CalendarDate | None = Field(
+        default=None,
+        description="The week in which `planItemId` is ticked; by default that of `localDate`.",
+    )
 
     @model_validator(mode="after")
     def validate_measurements(self) -> Self:

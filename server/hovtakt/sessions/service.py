@@ -118,6 +118,8 @@ def _build_session(context: Context, user: User, body: SessionCreate) -> Trainin
         is_imported=body.is_imported,
         class_program_id=body.class_program_id,
         program_runs=body.program_runs,
+        plan_item_id=body.plan_item_id,
+        plan_week_start=body.plan_week_start,
         completed_program_count=sum(run.is_completed for run in body.program_runs),
         created_at=context.now,
     )

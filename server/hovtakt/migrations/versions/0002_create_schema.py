@@ -327,6 +327,8 @@ def upgrade() -> None:
         sa.Column("is_imported", sa.Boolean(), nullable=False),
         sa.Column("class_program_id", sa.Text(), nullable=True),
         sa.Column("completed_program_count", sa.Integer(), nullable=False),
+        sa.Column("plan_item_id", sa.Uuid(), nullable=True),
+        sa.Column("plan_week_start", sa.Date(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("sections", postgresql.JSONB(), nullable=False),
         sa.Column("program_runs", postgresql.JSONB(), nullable=False),
