@@ -35,7 +35,8 @@ export const queryKeys = {
   track: sessionId => ['tracks', sessionId],
 
   plans: ['plans'],
-  plan: (horseId, weekStart) => ['plans', horseId, weekStart],
+  planCalendar: ['plans', 'calendar'],
+  pastPlanWeek: weekStart => ['plans', 'pastWeek', weekStart],
   reminders: ['reminders'],
 
   notifications: ['notifications'],
