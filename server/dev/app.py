@@ -4,6 +4,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from pydantic import PostgresDsn, SecretStr
 
+from dev.fake_push_gateway import FakePushGateway
 from hovtakt.app import create_app
 from hovtakt.clock import Clock, SystemClock
 from hovtakt.gateways import Gateways
@@ -24,6 +25,7 @@ def create_fake_gateways(clock: Clock) -> Gateways:
     """Build the stand-ins that development and tests share."""
     return Gateways(
         clock=clock,
+        push=FakePushGateway(),
     )
 
 

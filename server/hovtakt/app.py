@@ -9,7 +9,11 @@ from hovtakt.context import Resources
 from hovtakt.database import create_database_engine
 from hovtakt.error_responses import describe_errors, register_error_handler
 from hovtakt.gateways import Gateways
+from hovtakt.jobs import JOBS
+from hovtakt.realtime.handlers import MESSAGE_HANDLERS
+from hovtakt.realtime.server import run_socket_server
 from hovtakt.routers import ROUTERS
+from hovtakt.scheduler import run_scheduler
 from hovtakt.settings import Settings
 
 
@@ -43,5 +47,8 @@ def create_api() -> FastAPI:
 @asynccontextmanager
 async def _manage_resources(app: FastAPI) -> AsyncIterator[None]:
     resources: Resources = app.state.resources
-    yield
+    async with run_socket_server(resources, MESSAGE_HANDLERS) as socket_server:
+        app.state.socket_server = socket_server
+        with run_scheduler(resources, JOBS):
+            yield
     await resources.engine.dispose()

@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 
 from hovtakt.clock import Clock
+from hovtakt.notifications.push import PushGateway
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -8,3 +9,4 @@ class Gateways:
     """Interfaces to everything outside the process. The entry point picks the implementations."""
 
     clock: Clock
+    push: PushGateway

@@ -5,6 +5,7 @@ from fastapi import FastAPI
 from hovtakt.app import create_app
 from hovtakt.clock import SystemClock
 from hovtakt.gateways import Gateways
+from hovtakt.notifications.push import SocketPushGateway
 from hovtakt.settings import Settings
 
 
@@ -12,5 +13,6 @@ def create_production_app() -> FastAPI:
     settings = Settings()
     gateways = Gateways(
         clock=SystemClock(),
+        push=SocketPushGateway(),
     )
     return create_app(settings, gateways)
