@@ -1,8 +1,10 @@
+from contextlib import AsyncExitStack
 from uuid import uuid4
 
 import pytest
 from sqlalchemy import event
 from sqlalchemy.ext.asyncio import AsyncSession
+from websockets.asyncio.client import connect
 
 from dev.app import create_dev_settings, create_fake_gateways
 from dev.databases import DatabaseUnavailableError, create_temporary_database
@@ -16,6 +18,8 @@ from tests.api_client import create_api_client
 from tests.factories.horses import create_horse
 from tests.factories.records import NOW
 from tests.factories.users import create_user
+from tests.socket_client import SocketClient
+from tests.workers import run_workers
 
 
 @pytest.fixture(scope="session")
@@ -82,15 +86,50 @@ def anonymous_client(app):
 
 
 @pytest.fixture
-def create_client(app, resources):
+def create_access_token(resources):
+    """`await create_access_token(user)` signs the user in at the clock's current time."""
+
+    async def sign_in(user):
+        async with resources.open_context() as context:
+            return (await start_auth_session(context, user_id=user.id)).access_token
+
+    return sign_in
+
+
+@pytest.fixture
+def create_client(app, create_access_token):
     """`await create_client(user)` returns a client signed in at the clock's current time."""
 
     async def create_signed_in_client(user):
-        async with resources.open_context() as context:
-            tokens = await start_auth_session(context, user_id=user.id)
-        return create_api_client(app, tokens.access_token)
+        return create_api_client(app, await create_access_token(user))
 
     return create_signed_in_client
+
+
+@pytest.fixture(scope="module")
+def worker_urls(database_url, tmp_path_factory):
+    """Two worker processes. They end with the module, so their jobs affect no other tests."""
+    settings = create_dev_settings(database_url, tmp_path_factory.mktemp("media"))
+    with run_workers(settings, now=NOW) as urls:
+        yield urls
+
+
+@pytest.fixture
+async def open_socket(create_access_token):
+    """`await open_socket(server_url, user)` returns a `SocketClient`, authenticated if `user`."""
+    async with AsyncExitStack() as stack:
+
+        async def connect_client(server_url, user=None):
+            url = f"{server_url.replace('http', 'ws')}/live"
+            connection = await stack.enter_async_context(connect(url, compression=None, proxy=None))
+            socket_client = SocketClient(connection)
+            if user:
+                token = await create_access_token(user)
+                reply = await socket_client.exchange_message("authenticate", accessToken=token)
+                assert reply == {"type": "authenticated"}
+            return socket_client
+
+        yield connect_client
 
 
 @pytest.fixture
