@@ -1,5 +1,42 @@
+from dataclasses import replace
+from datetime import timedelta
+
 from dev.demo.community import Community
 from hovtakt.context import Context
+from hovtakt.notifications.kinds import NotificationCategory, NotificationKind, NotificationText
+from hovtakt.notifications.queries import mark_read
+from hovtakt.notifications.sending import send_notification
+
+COMMENT = NotificationKind(
+    category=NotificationCategory.ENGAGEMENT,
+    url="hovtakt://sessions/{session_id}",
+    sv=NotificationText(title="{actor} kommenterade ditt pass", body="Vilken fin takt i tölten!"),
+    en=NotificationText(title="{actor} commented on your ride", body="Vilken fin takt i tölten!"),
+)
+LIKE = NotificationKind(
+    category=NotificationCategory.ENGAGEMENT,
+    url="hovtakt://sessions/{session_id}",
+    sv=NotificationText(title="{actor} gillar ditt pass"),
+    en=NotificationText(title="{actor} likes your ride"),
+)
 
 
-async def seed_notifications(context: Context, community: Community) -> None: ...
+async def seed_notifications(context: Context, community: Community) -> None:
+    riders = community.riders
+    params = {"session_id": community.sessions["elin"][-3].id}
+    for kind, actor, age in [
+        (COMMENT, riders["sara"], timedelta(minutes=25)),
+        (LIKE, riders["thordis"], timedelta(hours=2)),
+        (LIKE, riders["johan"], timedelta(days=1, hours=1)),
+    ]:
+        await send_notification(
+            replace(context, now=context.now - age),
+            kind=kind,
+            user_ids=[riders["elin"].id],
+            key=f"demo:{age}",
+            params=params,
+            actor=actor,
+        )
+    await mark_read(
+        context.db_session, user_id=riders["elin"].id, until=context.now - timedelta(hours=3)
+    )

@@ -138,6 +138,85 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
     op.create_table(
+        "disabled_notification_categories",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "plan",
+                "shoeing",
+                "horses",
+                "followers",
+                "engagement",
+                "events",
+                "liveRides",
+                "treatCaches",
+                name="notificationcategory",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_disabled_notification_categories_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "user_id", "category", name=op.f("pk_disabled_notification_categories")
+        ),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("key", sa.Text(collation="C"), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "plan",
+                "shoeing",
+                "horses",
+                "followers",
+                "engagement",
+                "events",
+                "liveRides",
+                "treatCaches",
+                name="notificationcategory",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("texts", postgresql.JSONB(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.Column("is_withdrawn", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint("key", "user_id", name=op.f("uq_notifications_key_user_id")),
+    )
+    op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"),
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "photos",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("uploader_id", sa.Uuid(), nullable=False),
@@ -224,6 +303,19 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "push_tokens",
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_push_tokens_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("auth_session_id", name=op.f("pk_push_tokens")),
+        sa.UniqueConstraint("token", name=op.f("uq_push_tokens_token")),
     )
     op.create_table(
         "horse_follows",
@@ -450,10 +542,13 @@ def downgrade() -> None:
     op.drop_table("training_sessions")
     op.drop_table("horse_members")
     op.drop_table("horse_follows")
+    op.drop_table("push_tokens")
     op.drop_table("horses")
     op.drop_table("user_follows")
     op.drop_table("session_tombstones")
     op.drop_table("photos")
+    op.drop_table("notifications")
+    op.drop_table("disabled_notification_categories")
     op.drop_table("blocks")
     op.drop_table("auth_sessions")
     op.drop_table("users")
