@@ -1,8 +1,13 @@
+import { AppState } from 'react-native';
+
+import { createProgramRunner } from '../classPrograms/createProgramRunner';
+import { openProgramSettings } from '../classPrograms/programSettings';
 import { createApiClient } from '../data/createApiClient';
 import { openQueryCache } from '../data/queryCache';
 import { openSync } from '../data/sync/openSync';
 import { createRecorder } from '../recording/createRecorder';
 import { createRideDraft } from '../recording/rideDraft';
+import { createWatchRemote } from '../watch/createWatchRemote';
 
 /** Creates and connects the objects that live for as long as one user is signed in. */
 export async function createUserRuntime({ services, auth, i18n, userId }) {
@@ -14,14 +19,26 @@ export async function createUserRuntime({ services, auth, i18n, userId }) {
   const recorder = createRecorder(core);
   await recorder.restore();
   const sync = await openSync({ ...core, recorder });
-  const rideDraft = createRideDraft({ ...core, recorder, sessionDefaults: sync.sessionDefaults });
+  const { sessionDefaults } = sync;
+  const programSettings = await openProgramSettings(core);
+  const programRunner = createProgramRunner({ ...core, recorder, programSettings });
+  const rideDraft = createRideDraft({ ...core, recorder, sessionDefaults, programSettings });
+  const watchRemote = createWatchRemote({
+    ...core,
+    appState: AppState,
+    recorder,
+    rideDraft,
+    programRunner,
+  });
 
   async function dispose() {
+    watchRemote.dispose();
     rideDraft.dispose();
+    programRunner.dispose();
     await recorder.dispose();
     await sync.dispose();
     queryCache.dispose();
   }
 
-  return { ...core, recorder, rideDraft, sync, dispose };
+  return { ...core, recorder, rideDraft, sync, programSettings, programRunner, dispose };
 }
