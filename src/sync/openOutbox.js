@@ -84,8 +84,8 @@ export async function openOutbox({ services, userId, api, queryClient, photoStor
     /** Sends the pending entries without waiting for their backoff. */
     sendNow,
     /** Makes a rejected entry pending again, with its own or a corrected `payload`. */
-    retryEntry: ({ id, payload }) =>
-      entryStore.updateEntry(id, { payload, status: 'pending', error: null }),
+    retryEntry: (entryId, payload) =>
+      entryStore.updateEntry(entryId, { payload, status: 'pending', error: null }),
     /** Removes an entry. One that creates a record takes the record's later entries with it. */
     discardEntry: entryStore.discardEntry,
 

@@ -34,7 +34,7 @@ export function SinglePhotoPicker({ value, onChange, shape = 'round', placeholde
         aria-label={label}
         isDisabled={isPicking}
         onPress={() => setIsSheetOpen(true)}
-        style={isRound && styles.centered}
+        style={isRound ? styles.centered : null}
       >
         <View style={[styles.frame, styles[shape]]}>
           {value ? <PickedPhoto photo={value} style={StyleSheet.absoluteFill} /> : placeholder}

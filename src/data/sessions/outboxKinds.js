@@ -69,6 +69,7 @@ export const sessionOutboxKinds = {
     },
     horseRemedy: {
       statuses: [403, 404],
+      getHorseId: ({ body }) => body.horseId,
       replaceHorse: (payload, { id, name, photo }) => ({
         ...payload,
         body: { ...payload.body, horseId: id },
