@@ -36,7 +36,7 @@ function updateDiaryRows(queryClient, sessionId, updateSession) {
 
 function updateWeeks(queryClient, overview, applySession) {
   // Without its week, the key is a prefix of all the horse's statistics.
-  const queryKey = queryKeys.weeklyStatistics(overview.horse?.id).slice(0, -1);
+  const queryKey = queryKeys.weeklyStatistics(overview.horse?.id).filter(Boolean);
   updateQueries(queryClient, { queryKey }, statistics => ({
     ...statistics,
     weeks: applySession(statistics.weeks, overview),

@@ -1,11 +1,12 @@
 import { hashKey, InfiniteQueryObserver } from '@tanstack/react-query';
 
 import { PERSISTED_QUERY_OPTIONS } from '../queryCache';
+import { buildPagedQueryOptions } from '../queryHooks';
 import { queryKeys } from '../queryKeys';
 import { listHorseSessions, listUserSessions } from './endpoints';
 
 const getOwnHorseIds = queryClient =>
-  queryClient.getQueryData(queryKeys.ownHorses)?.items.map(horse => horse.id) ?? [];
+  queryClient.getQueryData(queryKeys.ownHorses)?.map(horse => horse.id) ?? [];
 
 const getStorageOptions = (isOwn, filters) =>
   isOwn && Object.keys(filters).length === 0 ? PERSISTED_QUERY_OPTIONS : {};
@@ -37,13 +38,8 @@ export function startDiaryPrefetch(core) {
   const ownHorsesHash = hashKey(queryKeys.ownHorses);
   const subscriptionsByHorseId = new Map();
 
-  function observeDiary({ request, ...options }) {
-    const observer = new InfiniteQueryObserver(queryClient, {
-      ...options,
-      queryFn: ({ pageParam }) => request(api, pageParam),
-      initialPageParam: null,
-      getNextPageParam: page => page.nextCursor,
-    });
+  function observeDiary(options) {
+    const observer = new InfiniteQueryObserver(queryClient, buildPagedQueryOptions(api, options));
     return observer.subscribe(() => {});
   }
 

@@ -6,11 +6,11 @@ import { NoHorsesState } from '../../components/horses/NoHorsesState';
 import { ListRow } from '../../components/ListRow';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { QueryBoundary } from '../../components/QueryBoundary';
-import { useOwnHorses } from '../../data/horses/hooks';
+import { useHorses } from '../../data/horses/hooks';
 
 export function ChooseHorseSheet({ rejectedHorseId, onSelect, onClose }) {
   const { t } = useTranslation();
-  const horsesQuery = useOwnHorses();
+  const horsesQuery = useHorses();
 
   function renderHorses(ownHorses) {
     const horses = ownHorses.filter(horse => horse.id !== rejectedHorseId);

@@ -18,10 +18,6 @@ export function QueueSummaryCard({ entries }) {
   const changeCount = entries.filter(entry => !outbox.kinds[entry.kind].isUpload).length;
   const photoCount = new Set(entries.flatMap(entry => entry.photoIds)).size;
 
-  const renderCount = (labelKey, count) => (
-    <Metric isOnFill size="hero" label={t(labelKey, { count })} value={count} />
-  );
-
   return (
     <Card variant="inverse">
       <Row justify="space-between">
@@ -31,8 +27,8 @@ export function QueueSummaryCard({ entries }) {
         <Icon icon={isOnline ? cloudUploadIcon : cloudOffIcon} color="onFillSecondary" />
       </Row>
       <Row gap="xxxl" isWrapping>
-        {renderCount('sync.summary.changes', changeCount)}
-        {renderCount('sync.summary.photos', photoCount)}
+        <Metric isOnFill size="hero" label={t('sync.summary.changes')} value={changeCount} />
+        <Metric isOnFill size="hero" label={t('sync.summary.photos')} value={photoCount} />
       </Row>
       <AppText variant="secondary" color="onFillSecondary">
         {t(isOnline ? 'sync.summary.online' : 'sync.summary.offline')}
