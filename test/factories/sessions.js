@@ -1,8 +1,9 @@
+import { HORSE_ID } from './horses';
 import { buildUser } from './users';
 
 export const SESSION_ID = '55555555-5555-4555-8555-555555555555';
 
-const HORSE = { id: '22222222-2222-4222-8222-222222222222', name: 'Hrafna', photo: null };
+const HORSE = { id: HORSE_ID, name: 'Hrafna', photo: null };
 
 /** The argument of `createSession`. */
 export const buildSessionInput = overrides => ({
