@@ -1,8 +1,8 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import Computed, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from hovtakt.database import Base
@@ -51,6 +51,15 @@ class Horse(Base):
     registry_id: Mapped[str | None]
     sire: Mapped[str | None]
     dam: Mapped[str | None]
+    sire_sire: Mapped[str | None]
+    sire_dam: Mapped[str | None]
+    dam_sire: Mapped[str | None]
+    dam_dam: Mapped[str | None]
+    shoeing_interval_days: Mapped[int | None]
+    last_shoeing_date: Mapped[date | None]
+    shoeing_due_date: Mapped[date | None] = mapped_column(
+        Computed("last_shoeing_date + shoeing_interval_days", persisted=True)
+    )
     photo_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("photos.id", ondelete="SET NULL"), index=True
     )

@@ -7,6 +7,7 @@ class HorsePermission(StrEnum):
     LOG_SESSION = "log_session"
     EDIT = "edit"
     MANAGE_MEMBERS = "manage_members"
+    MANAGE_PLAN = "manage_plan"
     LEAVE = "leave"
     TRANSFER = "transfer"
     DELETE = "delete"
@@ -16,6 +17,7 @@ _ROLES_BY_PERMISSION = {
     HorsePermission.LOG_SESSION: {HorseRole.OWNER, HorseRole.COOWNER, HorseRole.RIDER},
     HorsePermission.EDIT: {HorseRole.OWNER, HorseRole.COOWNER},
     HorsePermission.MANAGE_MEMBERS: {HorseRole.OWNER, HorseRole.COOWNER},
+    HorsePermission.MANAGE_PLAN: {HorseRole.OWNER, HorseRole.COOWNER},
     HorsePermission.LEAVE: {HorseRole.COOWNER, HorseRole.RIDER},
     HorsePermission.TRANSFER: {HorseRole.OWNER},
     HorsePermission.DELETE: {HorseRole.OWNER},

@@ -1,12 +1,14 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from hovtakt.horses.access import is_horse_visible
 from hovtakt.horses.models import Horse, HorseMember, HorseRole
+from hovtakt.users.models import User
+from hovtakt.users.queries import USER_SUMMARY_OPTIONS
 
 HORSE_SUMMARY_OPTIONS = (joinedload(Horse.photo),)
 
@@ -31,6 +33,30 @@ async def list_member_horses(
         .order_by(HorseMember.created_at, Horse.search_name, Horse.id)
     )
     return result.all()
+
+
+async def list_members(
+    db_session: AsyncSession, *, horse_id: UUID, user_condition: ColumnElement[bool]
+) -> Sequence[tuple[User, HorseRole]]:
+    """List the owner, then co-owners, then riders."""
+    result = await db_session.execute(
+        select(User, HorseMember.role)
+        .join(HorseMember, HorseMember.user_id == User.id)
+        .where(HorseMember.horse_id == horse_id, user_condition)
+        .options(*USER_SUMMARY_OPTIONS)
+        .order_by(
+            HorseMember.role != HorseRole.OWNER,
+            HorseMember.role != HorseRole.COOWNER,
+            User.search_name,
+            User.id,
+        )
+    )
+    return result.all()
+
+
+async def count_members(db_session: AsyncSession, *, horse_id: UUID) -> int:
+    result = await db_session.execute(select(func.count()).where(HorseMember.horse_id == horse_id))
+    return result.scalar_one()
 
 
 def _select_horses_with_role(viewer_id: UUID) -> Select[Horse, HorseRole]:

@@ -20,6 +20,13 @@ def serialize_horse_detail(context: Context, horse: Horse, role: HorseRole | Non
         registry_id=horse.registry_id,
         sire=horse.sire,
         dam=horse.dam,
+        sire_sire=horse.sire_sire,
+        sire_dam=horse.sire_dam,
+        dam_sire=horse.dam_sire,
+        dam_dam=horse.dam_dam,
+        shoeing_interval_days=horse.shoeing_interval_days,
+        last_shoeing_date=horse.last_shoeing_date,
+        shoeing_due_date=horse.shoeing_due_date,
         role=role,
         permissions=list_permissions(role),
     )

@@ -1,3 +1,4 @@
+from datetime import date, timedelta
 from uuid import UUID
 
 from hovtakt.context import Context
@@ -7,7 +8,13 @@ from hovtakt.errors import ConflictError, ForbiddenError, InvalidFieldError, Not
 from hovtakt.horses import queries
 from hovtakt.horses.models import Horse, HorseMember, HorseRole
 from hovtakt.horses.permissions import HorsePermission, list_permissions
-from hovtakt.horses.schemas import HorseCreate, HorseDetail, HorseList, HorseUpdate
+from hovtakt.horses.schemas import (
+    HorseCreate,
+    HorseDetail,
+    HorseList,
+    HorseUpdate,
+    OptionalHorseFields,
+)
 from hovtakt.horses.serializers import serialize_horse_detail
 from hovtakt.media.service import reserve_photos
 from hovtakt.users.models import User
@@ -48,7 +55,7 @@ async def get_horse(context: Context, *, user: User, horse_id: UUID) -> HorseDet
 async def create_horse(context: Context, *, user: User, body: HorseCreate) -> HorseDetail:
     await lock_id(context.db_session, body.id)
     if await context.db_session.get(Horse, body.id) is None:
-        _validate_birth_year(context, user, body.birth_year)
+        _validate_dates(context, user, body)
         if body.photo_id:
             await reserve_photos(context, uploader_id=user.id, photo_ids=[body.photo_id])
         owner = HorseMember(user_id=user.id, role=HorseRole.OWNER, created_at=context.now)
@@ -66,7 +73,7 @@ async def update_horse(
     horse = await require_permission(
         context, user=user, horse_id=horse_id, permission=HorsePermission.EDIT
     )
-    _validate_birth_year(context, user, body.birth_year)
+    _validate_dates(context, user, body)
     # The current photo may be another member's upload.
     if body.photo_id and body.photo_id != horse.photo_id:
         await reserve_photos(context, uploader_id=user.id, photo_ids=[body.photo_id])
@@ -74,7 +81,29 @@ async def update_horse(
     return await get_horse(context, user=user, horse_id=horse_id)
 
 
-def _validate_birth_year(context: Context, user: User, birth_year: int | None) -> None:
+async def delete_horse(context: Context, *, user: User, horse_id: UUID) -> None:
+    """Hide the horse. Its row stays, because the riders' sessions still refer to it."""
+    await lock_id(context.db_session, horse_id)
+    horse = await require_permission(
+        context, user=user, horse_id=horse_id, permission=HorsePermission.DELETE
+    )
+    horse.deleted_at = context.now
+
+
+def validate_past_date(context: Context, *, user: User, field: str, value: date) -> None:
+    # One day of tolerance, for a phone that is east of the account's time zone.
+    latest_date = get_local_date(context.now, user.time_zone) + timedelta(days=1)
+    if value > latest_date:
+        raise InvalidFieldError(field, f"must be at most {latest_date}, got {value}")
+
+
+def _validate_dates(context: Context, user: User, body: OptionalHorseFields) -> None:
     current_year = get_local_date(context.now, user.time_zone).year
-    if birth_year is not None and birth_year > current_year:
-        raise InvalidFieldError("birthYear", f"must be at most {current_year}, got {birth_year}")
+    if body.birth_year is not None and body.birth_year > current_year:
+        raise InvalidFieldError(
+            "birthYear", f"must be at most {current_year}, got {body.birth_year}"
+        )
+    if body.last_shoeing_date is not None:
+        validate_past_date(
+            context, user=user, field="lastShoeingDate", value=body.last_shoeing_date
+        )

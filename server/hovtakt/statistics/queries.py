@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import date
 from typing import NamedTuple
 from uuid import UUID
@@ -16,6 +17,7 @@ class SessionTotals(NamedTuple):
     distance_m: int = 0
     duration_s: int = 0
     class_program_count: int = 0
+    session_ids: Sequence[UUID] = ()
 
 
 async def sum_sessions_by_week(
@@ -29,6 +31,7 @@ async def sum_sessions_by_week(
             func.sum(TrainingSession.distance_m),
             func.sum(TrainingSession.duration_s),
             func.sum(TrainingSession.completed_program_count),
+            func.array_agg(TrainingSession.id),
         )
         .where(
             TrainingSession.horse_id == horse_id,

@@ -1,4 +1,7 @@
 from datetime import date
+from uuid import UUID
+
+from pydantic import Field
 
 from hovtakt.schemas import Schema
 
@@ -11,6 +14,7 @@ class WeekTotals(Schema):
     distance_m: int
     duration_s: int
     class_program_count: int
+    session_ids: list[UUID] = Field(description="Lets the app add unsent sessions exactly once.")
 
 
 class WeeklyStatistics(Schema):

@@ -1,4 +1,5 @@
 from datetime import UTC, datetime
+from unittest.mock import ANY
 
 from tests.factories.sessions import build_program_run, save_ride, save_session
 
@@ -23,8 +24,17 @@ async def test_week_totals_its_sessions(client, horse):
             "distanceM": 8500,
             "durationS": 3900,
             "classProgramCount": 0,
+            "sessionIds": ANY,
         }
     ]
+
+
+async def test_week_lists_the_ids_of_its_sessions(client, horse):
+    training_session = await save_session(client, horse)
+
+    weeks = await get_weeks(client, horse, 2)
+
+    assert [week["sessionIds"] for week in weeks] == [[], [training_session["id"]]]
 
 
 async def test_session_on_monday_0030_in_stockholm_counts_in_the_new_week(client, horse):
