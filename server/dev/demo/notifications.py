@@ -4,7 +4,7 @@ from datetime import timedelta
 from dev.demo.community import Community
 from hovtakt.context import Context
 from hovtakt.notifications.kinds import NotificationCategory, NotificationKind, NotificationText
-from hovtakt.notifications.queries import mark_read
+from hovtakt.notifications.queries import mark_read_until
 from hovtakt.notifications.sending import send_notification
 
 COMMENT = NotificationKind(
@@ -37,6 +37,6 @@ async def seed_notifications(context: Context, community: Community) -> None:
             params=params,
             actor=actor,
         )
-    await mark_read(
+    await mark_read_until(
         context.db_session, user_id=riders["elin"].id, until=context.now - timedelta(hours=3)
     )

@@ -34,11 +34,17 @@ async def count_unread(db_session: AsyncSession, *, user_id: UUID) -> int:
     return (await db_session.execute(statement)).scalar_one()
 
 
-async def mark_read(db_session: AsyncSession, *, user_id: UUID, until: datetime) -> None:
+async def mark_read_until(db_session: AsyncSession, *, user_id: UUID, until: datetime) -> None:
     await db_session.execute(
         update(Notification)
         .where(_is_listed(user_id), ~Notification.is_read, Notification.created_at <= until)
         .values(is_read=True)
+    )
+
+
+async def mark_read(db_session: AsyncSession, *, user_id: UUID, notification_id: UUID) -> None:
+    await db_session.execute(
+        update(Notification).filter_by(id=notification_id, user_id=user_id).values(is_read=True)
     )
 
 

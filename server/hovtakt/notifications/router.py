@@ -1,5 +1,5 @@
 from hovtakt.auth.dependencies import BearerToken, CurrentUser, create_authenticated_router
-from hovtakt.dependencies import RequestContext
+from hovtakt.dependencies import PathId, RequestContext
 from hovtakt.notifications import service
 from hovtakt.notifications.kinds import NotificationCategory
 from hovtakt.notifications.schemas import (
@@ -30,11 +30,18 @@ async def count_unread_notifications(
     return await service.count_unread(context, user=user)
 
 
-@router.post("/notifications/read")
+@router.post("/notifications/read", status_code=204)
 async def mark_notifications_read(
     context: RequestContext, user: CurrentUser, body: NotificationsRead
-) -> UnreadNotificationCount:
-    return await service.mark_read(context, user=user, until=body.until)
+) -> None:
+    await service.mark_read_until(context, user=user, until=body.until)
+
+
+@router.post("/notifications/{id}/read", status_code=204)
+async def mark_notification_read(
+    context: RequestContext, user: CurrentUser, notification_id: PathId
+) -> None:
+    await service.mark_read(context, user=user, notification_id=notification_id)
 
 
 @router.get("/me/notification-settings")

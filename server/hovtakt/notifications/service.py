@@ -1,5 +1,6 @@
 from datetime import datetime
 from functools import partial
+from uuid import UUID
 
 from hovtakt.auth.tokens import decode_access_token
 from hovtakt.context import Context
@@ -32,9 +33,12 @@ async def count_unread(context: Context, *, user: User) -> UnreadNotificationCou
     return UnreadNotificationCount(unread_count=unread_count)
 
 
-async def mark_read(context: Context, *, user: User, until: datetime) -> UnreadNotificationCount:
-    await queries.mark_read(context.db_session, user_id=user.id, until=until)
-    return await count_unread(context, user=user)
+async def mark_read_until(context: Context, *, user: User, until: datetime) -> None:
+    await queries.mark_read_until(context.db_session, user_id=user.id, until=until)
+
+
+async def mark_read(context: Context, *, user: User, notification_id: UUID) -> None:
+    await queries.mark_read(context.db_session, user_id=user.id, notification_id=notification_id)
 
 
 async def get_settings(context: Context, *, user: User) -> NotificationSettings:

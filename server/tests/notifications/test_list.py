@@ -80,6 +80,24 @@ async def test_marking_read_affects_only_the_caller(
     assert (await get_unread_count(client), await get_unread_count(other_client)) == (0, 1)
 
 
+async def test_marking_one_read_leaves_older_ones_unread(resources, client, clock, user):
+    await send_two_an_hour_apart(resources, clock, user)
+    [newer_id, _] = list_item_values(await client.get("/notifications"), "id")
+
+    await client.post(f"/notifications/{newer_id}/read")
+
+    assert list_item_values(await client.get("/notifications"), "isRead") == [True, False]
+
+
+async def test_another_user_cannot_mark_one_read(resources, client, other_client, user):
+    await notify_users(resources, user)
+    [notification_id] = list_item_values(await client.get("/notifications"), "id")
+
+    await other_client.post(f"/notifications/{notification_id}/read")
+
+    assert await get_unread_count(client) == 1
+
+
 async def test_job_deletes_notifications_older_than_90_days(resources, create_client, clock, user):
     await send_two_an_hour_apart(resources, clock, user)
     clock.now += timedelta(days=90, minutes=30)
