@@ -15,6 +15,7 @@ from dev.app import create_dev_app, create_dev_settings
 from dev.databases import DatabaseUnavailableError, create_temporary_database, prepare_database
 from dev.demo.riders import DEMO_EMAIL, DEMO_PASSWORD
 from dev.demo.seeding import seed_empty_database
+from hovtakt.realtime.limits import MAX_MESSAGE_BYTES
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
 HOST = os.environ.get("API_HOST", "127.0.0.1")
@@ -25,7 +26,14 @@ def serve_api(database_url: PostgresDsn, media_directory: Path) -> None:
     app = create_dev_app(create_dev_settings(database_url, media_directory))
     asyncio.run(seed_empty_database(app.state.resources))
     print(f"API: http://{HOST}:{PORT}\nDemo login: {DEMO_EMAIL} / {DEMO_PASSWORD}", flush=True)
-    uvicorn.run(app, host=HOST, port=PORT, log_level="warning", timeout_graceful_shutdown=2)
+    uvicorn.run(
+        app,
+        host=HOST,
+        port=PORT,
+        log_level="warning",
+        timeout_graceful_shutdown=2,
+        ws_max_size=MAX_MESSAGE_BYTES,
+    )
 
 
 def serve_ephemeral_api() -> None:

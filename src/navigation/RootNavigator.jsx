@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
+import { NotificationBanner } from '../components/notifications/NotificationBanner';
 import { OverlayHost } from '../components/overlays/OverlayHost';
 import { useAppRuntime, UserRuntimeContext } from '../runtime/contexts';
 import { StartupFailureScreen, StartupScreen } from '../screens/Startup/StartupScreen';
@@ -29,6 +30,7 @@ export function RootNavigator() {
       <QueryClientProvider client={userRuntime.queryClient}>
         <OverlayHost>
           <SignedInNavigator />
+          <NotificationBanner />
         </OverlayHost>
       </QueryClientProvider>
     </UserRuntimeContext>

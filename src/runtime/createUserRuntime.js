@@ -3,8 +3,10 @@ import { AppState } from 'react-native';
 import { createProgramRunner } from '../classPrograms/createProgramRunner';
 import { openProgramSettings } from '../classPrograms/programSettings';
 import { createApiClient } from '../data/createApiClient';
+import { createNotificationReceiver } from '../data/notifications/createNotificationReceiver';
 import { openQueryCache } from '../data/queryCache';
 import { openSync } from '../data/sync/openSync';
+import { createRealtimeClient } from '../realtime/createRealtimeClient';
 import { createRecorder } from '../recording/createRecorder';
 import { createRideDraft } from '../recording/rideDraft';
 import { createWatchRemote } from '../watch/createWatchRemote';
@@ -30,8 +32,12 @@ export async function createUserRuntime({ services, auth, i18n, userId }) {
     rideDraft,
     programRunner,
   });
+  const realtime = createRealtimeClient(core);
+  const notificationReceiver = createNotificationReceiver({ ...core, realtime });
 
   async function dispose() {
+    notificationReceiver.dispose();
+    realtime.dispose();
     watchRemote.dispose();
     rideDraft.dispose();
     programRunner.dispose();
@@ -40,5 +46,15 @@ export async function createUserRuntime({ services, auth, i18n, userId }) {
     queryCache.dispose();
   }
 
-  return { ...core, recorder, rideDraft, sync, programSettings, programRunner, dispose };
+  return {
+    ...core,
+    recorder,
+    rideDraft,
+    sync,
+    programSettings,
+    programRunner,
+    realtime,
+    notificationReceiver,
+    dispose,
+  };
 }
