@@ -1,9 +1,14 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import timedelta
 
 from dev.demo.community import Community
+from dev.demo.riders import DEMO_TIME_ZONE
 from hovtakt.context import Context
+from hovtakt.dates import get_local_date
 from hovtakt.horses.models import Horse, HorseMember, HorseRole, HorseSex
+from hovtakt.horses.schemas import Pedigree
+
+SHOEING_INTERVAL_DAYS = 49
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -11,8 +16,8 @@ class DemoHorse:
     name: str
     sex: HorseSex
     registry_id: str
-    sire: str | None = None
-    dam: str | None = None
+    pedigree: Pedigree = field(default_factory=Pedigree)
+    days_since_shoeing: int
     stable_key: str
     roles: dict[str, HorseRole]
     has_pace: bool = False
@@ -23,8 +28,15 @@ HORSES = {
         name="Hrafna från Åsgården",
         sex=HorseSex.MARE,
         registry_id="SE2016204417",
-        sire="Svartur frá Litlu-Brekku",
-        dam="Nótt från Åsgården",
+        pedigree=Pedigree(
+            sire="Svartur frá Litlu-Brekku",
+            dam="Nótt från Åsgården",
+            sire_sire="Kolfinnur frá Efra-Seli",
+            sire_dam="Tinna frá Litlu-Brekku",
+            dam_sire="Dagfari frá Syðri-Völlum",
+            dam_dam="Gríma från Lövsta",
+        ),
+        days_since_shoeing=37,
         stable_key="asgarden",
         roles={"elin": HorseRole.OWNER, "maja": HorseRole.RIDER},
     ),
@@ -32,8 +44,8 @@ HORSES = {
         name="Glói från Ekbacken",
         sex=HorseSex.GELDING,
         registry_id="SE2014103892",
-        sire="Logi frá Efra-Seli",
-        dam="Sól från Ekbacken",
+        pedigree=Pedigree(sire="Logi frá Efra-Seli", dam="Sól från Ekbacken"),
+        days_since_shoeing=47,
         stable_key="ekbacken",
         roles={"sara": HorseRole.OWNER, "elin": HorseRole.COOWNER},
     ),
@@ -41,6 +53,7 @@ HORSES = {
         name="Stjarna",
         sex=HorseSex.MARE,
         registry_id="SE2021206135",
+        days_since_shoeing=53,
         stable_key="asgarden",
         roles={"maja": HorseRole.OWNER, "elin": HorseRole.RIDER},
     ),
@@ -48,8 +61,8 @@ HORSES = {
         name="Vindur frá Syðri-Völlum",
         sex=HorseSex.STALLION,
         registry_id="IS2013155268",
-        sire="Stormur frá Hlíðarenda",
-        dam="Gola frá Syðri-Völlum",
+        pedigree=Pedigree(sire="Stormur frá Hlíðarenda", dam="Gola frá Syðri-Völlum"),
+        days_since_shoeing=9,
         stable_key="norrsken",
         roles={"johan": HorseRole.OWNER, "thordis": HorseRole.RIDER},
         has_pace=True,
@@ -58,6 +71,7 @@ HORSES = {
         name="Freyja från Lövsta",
         sex=HorseSex.MARE,
         registry_id="SE2011202754",
+        days_since_shoeing=20,
         stable_key="ekbacken",
         roles={"karin": HorseRole.OWNER},
     ),
@@ -65,6 +79,7 @@ HORSES = {
         name="Máni från Skogstorp",
         sex=HorseSex.GELDING,
         registry_id="SE2018105021",
+        days_since_shoeing=30,
         stable_key="asgarden",
         roles={"oskar": HorseRole.OWNER},
     ),
@@ -72,6 +87,7 @@ HORSES = {
 
 
 async def seed_horses(context: Context, community: Community) -> None:
+    today = get_local_date(context.now, DEMO_TIME_ZONE)
     for index, (key, horse) in enumerate(HORSES.items()):
         created_at = context.now - timedelta(days=170 - index)
         community.horses[key] = Horse(
@@ -79,8 +95,9 @@ async def seed_horses(context: Context, community: Community) -> None:
             sex=horse.sex,
             birth_year=int(horse.registry_id[2:6]),
             registry_id=horse.registry_id,
-            sire=horse.sire,
-            dam=horse.dam,
+            **dict(horse.pedigree),
+            shoeing_interval_days=SHOEING_INTERVAL_DAYS,
+            last_shoeing_date=today - timedelta(days=horse.days_since_shoeing),
             created_at=created_at,
             members=[
                 HorseMember(

@@ -7,6 +7,7 @@ from hovtakt.database import lock_id
 from hovtakt.errors import ApiError, ForbiddenError, NotFoundError
 from hovtakt.horses import queries
 from hovtakt.horses.models import HorseMember, HorseRole
+from hovtakt.horses.notifications import send_role_notification, withdraw_role_notifications
 from hovtakt.horses.permissions import HorsePermission, list_permissions
 from hovtakt.horses.schemas import HorseMemberDetail, HorseMemberList
 from hovtakt.horses.service import require_permission, require_visible_horse
@@ -43,15 +44,23 @@ async def set_member(
     context: Context, *, user: User, horse_id: UUID, member_id: UUID, role: HorseRole
 ) -> None:
     await lock_id(context.db_session, horse_id)
-    await require_permission(
+    horse = await require_permission(
         context, user=user, horse_id=horse_id, permission=HorsePermission.MANAGE_MEMBERS
     )
     member = await _find_non_owner(context, horse_id=horse_id, member_id=member_id)
-    if member is not None:
-        member.role = role
+    if member is None:
+        await require_visible_user(context, user=user, user_id=member_id)
+        await _add_member(context, horse_id=horse_id, member_id=member_id, role=role)
+    elif member.role is role:
         return
+    else:
+        member.role = role
+    await send_role_notification(context, actor=user, horse=horse, member_id=member_id, role=role)
 
-    await require_visible_user(context, user=user, user_id=member_id)
+
+async def _add_member(
+    context: Context, *, horse_id: UUID, member_id: UUID, role: HorseRole
+) -> None:
     if await queries.count_members(context.db_session, horse_id=horse_id) >= MAX_MEMBER_COUNT:
         raise TooManyMembersError(
             f"horse {horse_id} already has {MAX_MEMBER_COUNT} members",
@@ -69,11 +78,12 @@ async def remove_member(context: Context, *, user: User, horse_id: UUID, member_
     member = await _find_non_owner(context, horse_id=horse_id, member_id=member_id)
     if member is not None:
         await context.db_session.delete(member)
+        await withdraw_role_notifications(context, horse_id=horse_id, user_ids=[member_id])
 
 
 async def transfer_horse(context: Context, *, user: User, horse_id: UUID, member_id: UUID) -> None:
     await lock_id(context.db_session, horse_id)
-    await require_permission(
+    horse = await require_permission(
         context, user=user, horse_id=horse_id, permission=HorsePermission.TRANSFER
     )
     await require_visible_user(context, user=user, user_id=member_id)
@@ -86,6 +96,9 @@ async def transfer_horse(context: Context, *, user: User, horse_id: UUID, member
     # The unique index allows one owner at a time.
     await context.db_session.flush()
     new_owner.role = HorseRole.OWNER
+    await send_role_notification(
+        context, actor=user, horse=horse, member_id=member_id, role=HorseRole.OWNER
+    )
 
 
 async def _find_non_owner(

@@ -7,6 +7,7 @@ from hovtakt.dates import get_local_date
 from hovtakt.errors import ConflictError, ForbiddenError, InvalidFieldError, NotFoundError
 from hovtakt.horses import queries
 from hovtakt.horses.models import Horse, HorseMember, HorseRole
+from hovtakt.horses.notifications import withdraw_role_notifications
 from hovtakt.horses.permissions import HorsePermission, list_permissions
 from hovtakt.horses.schemas import (
     HorseCreate,
@@ -88,6 +89,7 @@ async def delete_horse(context: Context, *, user: User, horse_id: UUID) -> None:
         context, user=user, horse_id=horse_id, permission=HorsePermission.DELETE
     )
     horse.deleted_at = context.now
+    await withdraw_role_notifications(context, horse_id=horse_id)
 
 
 def validate_past_date(context: Context, *, user: User, field: str, value: date) -> None:

@@ -330,6 +330,61 @@ def upgrade() -> None:
         sa.UniqueConstraint("token", name=op.f("uq_push_tokens_token")),
     )
     op.create_table(
+        "assessments",
+        sa.Column("event", sa.Text(), nullable=True),
+        sa.Column("conformation_parts", postgresql.JSONB(), nullable=False),
+        sa.Column("riding_parts", postgresql.JSONB(), nullable=False),
+        sa.Column(
+            "published_total", sa.Numeric(precision=4, scale=2, asdecimal=False), nullable=True
+        ),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("horse_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "published_total BETWEEN 5 AND 10", name=op.f("ck_assessments_published_total")
+        ),
+        sa.ForeignKeyConstraint(
+            ["horse_id"], ["horses.id"], name=op.f("fk_assessments_horse_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assessments")),
+    )
+    op.create_index(op.f("ix_assessments_horse_id"), "assessments", ["horse_id"], unique=False)
+    op.create_table(
+        "competition_results",
+        sa.Column("event", sa.Text(), nullable=False),
+        sa.Column("discipline", sa.Text(), nullable=False),
+        sa.Column(
+            "round",
+            sa.Enum(
+                "preliminary",
+                "b_final",
+                "a_final",
+                name="competitionround",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("score", sa.Numeric(precision=4, scale=2, asdecimal=False), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("horse_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("score BETWEEN 0 AND 10", name=op.f("ck_competition_results_score")),
+        sa.ForeignKeyConstraint(
+            ["horse_id"],
+            ["horses.id"],
+            name=op.f("fk_competition_results_horse_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_competition_results")),
+    )
+    op.create_index(
+        op.f("ix_competition_results_horse_id"), "competition_results", ["horse_id"], unique=False
+    )
+    op.create_table(
         "horse_follows",
         sa.Column("follower_id", sa.Uuid(), nullable=False),
         sa.Column("horse_id", sa.Uuid(), nullable=False),
@@ -554,6 +609,8 @@ def downgrade() -> None:
     op.drop_table("training_sessions")
     op.drop_table("horse_members")
     op.drop_table("horse_follows")
+    op.drop_table("competition_results")
+    op.drop_table("assessments")
     op.drop_table("push_tokens")
     op.drop_table("horses")
     op.drop_table("user_follows")
