@@ -1,0 +1,2 @@
+/** @param {import('../schema').HorsePermission} permission */
+export const hasPermission = (horse, permission) => horse.permissions.includes(permission);

@@ -1,0 +1,92 @@
+import membersIcon from '@iconify-icons/mdi/account-multiple-outline';
+import moreIcon from '@iconify-icons/mdi/dots-horizontal';
+import leaveIcon from '@iconify-icons/mdi/exit-to-app';
+import pencilIcon from '@iconify-icons/mdi/pencil-outline';
+import transferIcon from '@iconify-icons/mdi/swap-horizontal';
+import deleteIcon from '@iconify-icons/mdi/trash-can-outline';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet } from '../../components/overlays/ActionSheet';
+import { useConfirmation } from '../../components/overlays/ConfirmationDialog';
+import { useToast } from '../../components/overlays/Toast';
+import { RoundIconButton } from '../../components/RoundIconButton';
+import { getShortHorseName } from '../../data/horses/horseNames';
+import { useDeleteHorse, useRemoveHorseMember } from '../../data/horses/hooks';
+import { hasPermission } from '../../data/horses/permissions';
+import { useUserRuntime } from '../../runtime/contexts';
+import { TransferSheet } from './TransferSheet';
+
+/** The edit button and the menu of a member, with only what the server permits. */
+export function HorseActions({ horse }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { userId } = useUserRuntime();
+  const requestConfirmation = useConfirmation();
+  const { showErrorToast } = useToast();
+  const [openSheet, setOpenSheet] = useState(null);
+  const exitOptions = { onSuccess: () => navigation.isFocused() && navigation.goBack(), onError: showErrorToast };
+  const deleteHorse = useDeleteHorse(horse.id, exitOptions);
+  const removeMember = useRemoveHorseMember(horse.id, exitOptions);
+  const canEdit = hasPermission(horse, 'edit');
+  const closeSheet = () => setOpenSheet(null);
+
+  /** `permission` also names the action's strings. */
+  function buildDestructiveAction(permission, icon, runAction) {
+    async function handlePress() {
+      const isConfirmed = await requestConfirmation({
+        title: t(`horses.${permission}.title`, { horse: getShortHorseName(horse.name) }),
+        message: t(`horses.${permission}.message`),
+        confirmLabel: t(`horses.${permission}.confirm`),
+        isDestructive: true,
+      });
+      if (isConfirmed) {
+        runAction();
+      }
+    }
+    const label = t(`horses.${permission}.action`);
+    return (
+      hasPermission(horse, permission) && { label, icon, isDestructive: true, onPress: handlePress }
+    );
+  }
+
+  const actions = [
+    {
+      label: t('horses.members.title'),
+      icon: membersIcon,
+      onPress: () => navigation.navigate('HorseMembers', { horseId: horse.id }),
+    },
+    hasPermission(horse, 'transfer') && {
+      label: t('horses.transfer.action'),
+      icon: transferIcon,
+      onPress: () => setOpenSheet('transfer'),
+    },
+    buildDestructiveAction('leave', leaveIcon, () => removeMember.mutate(userId)),
+    buildDestructiveAction('delete', deleteIcon, () => deleteHorse.mutate()),
+  ];
+
+  return (
+    <>
+      {canEdit ? (
+        <RoundIconButton
+          icon={pencilIcon}
+          variant="overlay"
+          label={t('horses.editHorse')}
+          onPress={() => navigation.navigate('HorseForm', { horseId: horse.id })}
+        />
+      ) : null}
+      <RoundIconButton
+        icon={moreIcon}
+        variant="overlay"
+        label={t('common.moreActions')}
+        isDisabled={deleteHorse.isPending || removeMember.isPending}
+        onPress={() => setOpenSheet('menu')}
+      />
+      {openSheet === 'menu' ? (
+        <ActionSheet title={horse.name} actions={actions} onClose={closeSheet} />
+      ) : null}
+      {openSheet === 'transfer' ? <TransferSheet horse={horse} onClose={closeSheet} /> : null}
+    </>
+  );
+}

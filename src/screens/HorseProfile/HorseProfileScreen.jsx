@@ -1,0 +1,121 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ChipPicker } from '../../components/ChipPicker';
+import { HorseCover } from '../../components/horses/HorseCover';
+import { RecordBoundary } from '../../components/horses/RecordBoundary';
+import { QueryList } from '../../components/QueryList';
+import { Screen } from '../../components/Screen';
+import { SessionRow, SessionRowsSkeleton } from '../../components/sessions/SessionRow';
+import { Column } from '../../components/Stack';
+import { SyncStatusBanner } from '../../components/sync/SyncStatusBanner';
+import { useHorse, useRefreshHorse } from '../../data/horses/hooks';
+import { useHorseSessions } from '../../data/sessions/hooks';
+import { useIsCompact } from '../../hooks/useIsCompact';
+import { createThemedStyles } from '../../theme';
+import { EmptyDiary } from './EmptyDiary';
+import { MeritsTab } from './MeritsTab';
+import { OverviewTab } from './OverviewTab';
+import { PedigreeTab } from './PedigreeTab';
+import { ProfileTopBar } from './ProfileTopBar';
+
+// The diary is the list's own rows. Other tabs replace the rows, so the cover stays mounted.
+const TABS = [
+  { name: 'overview', Content: OverviewTab },
+  { name: 'diary' },
+  { name: 'merits', Content: MeritsTab },
+  { name: 'pedigree', Content: PedigreeTab },
+];
+const COVER_HEIGHTS = { regular: 244, compact: 190 };
+// The top bar and the cover's text together.
+const COLLAPSED_COVER_HEIGHT = 140;
+
+const renderSession = ({ item }) => <SessionRow session={item} isRiderShown />;
+
+function HorseProfile({ horse, tab, onTabChange }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const coverHeight = COVER_HEIGHTS[useIsCompact() ? 'compact' : 'regular'];
+  const sessionsQuery = useHorseSessions(horse.id);
+  const refreshHorse = useRefreshHorse(horse.id);
+  const listRef = useRef(null);
+  const [isCoverHidden, setIsCoverHidden] = useState(false);
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [tab]);
+
+  const contentProps = tab.Content && {
+    data: [],
+    onEndReached: null,
+    ListFooterComponent: null,
+    ListEmptyComponent: (
+      <Column gap="md">
+        <tab.Content horse={horse} />
+      </Column>
+    ),
+  };
+
+  function handleScroll({ nativeEvent }) {
+    setIsCoverHidden(nativeEvent.contentOffset.y > coverHeight - COLLAPSED_COVER_HEIGHT);
+  }
+
+  return (
+    <Screen layout="fill" isUnderStatusBar>
+      <ProfileTopBar horse={horse} isOpaque={isCoverHidden} />
+      <QueryList
+        ref={listRef}
+        query={sessionsQuery}
+        header={
+          <>
+            <HorseCover
+              horse={horse}
+              nameRole="heading"
+              style={[styles.cover, { minHeight: insets.top + coverHeight }]}
+            />
+            <ChipPicker
+              label={t('horses.tabs.label')}
+              options={TABS.map(({ name }) => ({ value: name, label: t(`horses.tabs.${name}`) }))}
+              value={tab.name}
+              onChange={onTabChange}
+            />
+            {horse.role ? <SyncStatusBanner /> : null}
+          </>
+        }
+        renderItem={renderSession}
+        skeleton={<SessionRowsSkeleton />}
+        emptyState={<EmptyDiary horse={horse} />}
+        onRefresh={refreshHorse}
+        onScroll={handleScroll}
+        {...contentProps}
+      />
+    </Screen>
+  );
+}
+
+export function HorseProfileScreen({ navigation, route: { params } }) {
+  return (
+    <RecordBoundary query={useHorse(params.horseId)}>
+      {horse => (
+        <HorseProfile
+          key={horse.id}
+          horse={horse}
+          tab={TABS.find(({ name }) => name === params.tab) ?? TABS[0]}
+          onTabChange={tab => navigation.setParams({ tab })}
+        />
+      )}
+    </RecordBoundary>
+  );
+}
+
+const useStyles = createThemedStyles(({ radii, spacing }) => ({
+  cover: {
+    marginHorizontal: -spacing.lg,
+    paddingHorizontal: spacing.xxl,
+    paddingBottom: spacing.xl,
+    borderBottomLeftRadius: radii.hero,
+    borderBottomRightRadius: radii.hero,
+  },
+}));
