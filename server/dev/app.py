@@ -5,6 +5,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from pydantic import PostgresDsn, SecretStr
 
 from dev.fake_push_gateway import FakePushGateway
+from dev.fake_studbook import FakeStudbookGateway
 from hovtakt.app import create_app
 from hovtakt.clock import Clock, SystemClock
 from hovtakt.gateways import Gateways
@@ -26,6 +27,7 @@ def create_fake_gateways(clock: Clock) -> Gateways:
     return Gateways(
         clock=clock,
         push=FakePushGateway(),
+        studbook=FakeStudbookGateway(),
     )
 
 

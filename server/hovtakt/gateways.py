@@ -2,6 +2,7 @@ from dataclasses import dataclass
 
 from hovtakt.clock import Clock
 from hovtakt.notifications.push import PushGateway
+from hovtakt.studbook.gateway import StudbookGateway
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -10,3 +11,4 @@ class Gateways:
 
     clock: Clock
     push: PushGateway
+    studbook: StudbookGateway

@@ -7,6 +7,7 @@ from hovtakt.clock import SystemClock
 from hovtakt.gateways import Gateways
 from hovtakt.notifications.push import SocketPushGateway
 from hovtakt.settings import Settings
+from hovtakt.studbook.gateway import HttpStudbookGateway
 
 
 def create_production_app() -> FastAPI:
@@ -14,5 +15,6 @@ def create_production_app() -> FastAPI:
     gateways = Gateways(
         clock=SystemClock(),
         push=SocketPushGateway(),
+        studbook=HttpStudbookGateway(settings.studbook_url),
     )
     return create_app(settings, gateways)
