@@ -1,0 +1,69 @@
+import plusIcon from '@iconify-icons/mdi/plus';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/Stack';
+import { Touchable } from '../../components/Touchable';
+import { useFormatters } from '../../i18n/useFormatters';
+import { createThemedStyles } from '../../theme';
+
+/** Puts `date`, if there is one, in a column to the left of `children`. */
+export function DayRow({ date, dateColor, children }) {
+  const styles = useStyles();
+  const { formatWithPattern } = useFormatters();
+  return (
+    <Row align="flex-start" gap="sm">
+      <View aria-hidden style={styles.date}>
+        {date ? (
+          <>
+            <AppText variant="cardNumber" color={dateColor} style={styles.dayOfMonth}>
+              {formatWithPattern(date, 'D')}
+            </AppText>
+            <AppText variant="label" color={dateColor} maxFontSizeMultiplier={1.15}>
+              {formatWithPattern(date, 'ddd')}
+            </AppText>
+          </>
+        ) : null}
+      </View>
+      <Column isFlexible>{children}</Column>
+    </Row>
+  );
+}
+
+/** A day without items. With `onPress` it offers to plan one. */
+export function RestDay({ date, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatLongDate } = useFormatters();
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container
+      accessible
+      aria-label={`${t('plan.restDay')}, ${formatLongDate(date)}`}
+      style={styles.restDay}
+      {...(onPress && { onPress, accessibilityHint: t('plan.addItem') })}
+    >
+      <AppText variant="secondary">{t('plan.restDay')}</AppText>
+      {onPress ? <Icon icon={plusIcon} size={20} color="sectionTitle" /> : null}
+    </Container>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, sizes }) => ({
+  date: { width: 42, alignItems: 'center' },
+  dayOfMonth: { lineHeight: 28 },
+  restDay: {
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: 31,
+    paddingRight: 18,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.controlBorder,
+  },
+}));

@@ -1,0 +1,119 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { ChipPicker } from '../../components/ChipPicker';
+import { Field } from '../../components/forms/Field';
+import { FormError } from '../../components/forms/FormError';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { useDiscardConfirmation } from '../../components/forms/useDiscardGuard';
+import { buildNumberRules, buildTextRules } from '../../components/forms/validationRules';
+import { BottomSheet } from '../../components/overlays/BottomSheet';
+import { SegmentedPicker } from '../../components/SegmentedPicker';
+import { SESSION_TYPE_ICONS } from '../../components/sessions/sessionIcons';
+import fieldLimits from '../../data/fieldLimits.json';
+import { useSetWeekPlan } from '../../data/plans/hooks';
+import { dayjs } from '../../i18n/dates';
+import { parseDecimal } from '../../i18n/parseDecimal';
+import { AssigneeField } from './AssigneeField';
+import { DayPicker } from './WeekStrip';
+
+const DURATION_PRESETS_MIN = ['20', '30', '45', '60', '90'];
+const limits = fieldLimits.PlanItemUpdate;
+
+/** Edits `item`, or adds it if `week` does not have its id. */
+export function ItemEditorSheet({ week, item, onClose }) {
+  const { t } = useTranslation();
+  const confirmDiscard = useDiscardConfirmation();
+  const setWeekPlan = useSetWeekPlan(week);
+  const { control, formState, handleSubmit, setValue, watch } = useForm({
+    defaultValues: {
+      title: item.title,
+      type: item.type,
+      day: item.day,
+      durationMin: String(item.durationMin),
+      assigneeId: item.assigneeId,
+    },
+  });
+  const { isDirty } = formState;
+  const isNew = !week.items.some(({ id }) => id === item.id);
+  const defaultTitle = t(`sessions.titles.${watch('type')}`);
+  const typeOptions = Object.keys(SESSION_TYPE_ICONS).map(type => ({
+    value: type,
+    label: t(`common.sessionTypes.${type}`),
+  }));
+  const durationOptions = DURATION_PRESETS_MIN.map(durationMin => ({
+    value: durationMin,
+    label: t('plan.minutes', { durationMin }),
+  }));
+
+  function saveItem(values) {
+    const savedItem = {
+      ...values,
+      id: item.id,
+      title: values.title.trim() || defaultTitle,
+      durationMin: parseDecimal(values.durationMin),
+    };
+    const items = isNew
+      ? [...week.items, savedItem]
+      : week.items.map(weekItem => (weekItem.id === item.id ? savedItem : weekItem));
+    setWeekPlan.mutate({ items }, { onSuccess: onClose });
+  }
+
+  async function handleClose() {
+    if (!isDirty || (await confirmDiscard())) {
+      onClose();
+    }
+  }
+
+  const getPickerProps = name => ({
+    value: watch(name),
+    onChange: value => setValue(name, value, { shouldDirty: true, shouldValidate: true }),
+  });
+
+  return (
+    <BottomSheet
+      title={t(isNew ? 'plan.editor.addTitle' : 'plan.editor.editTitle')}
+      subtitle={t('plan.appliesFrom', { weekNumber: dayjs(week.weekStart).isoWeek() })}
+      onClose={handleClose}
+      footer={
+        <>
+          <FormError error={setWeekPlan.error} />
+          <Button
+            label={t('common.save')}
+            isBusy={setWeekPlan.isPending}
+            onPress={handleSubmit(saveItem)}
+          />
+        </>
+      }
+    >
+      <SegmentedPicker label={t('plan.editor.type')} options={typeOptions} {...getPickerProps('type')} />
+      <FormTextField
+        control={control}
+        name="title"
+        rules={buildTextRules(t, limits.title)}
+        label={t('plan.editor.title')}
+        placeholder={defaultTitle}
+        returnKeyType="done"
+      />
+      <Field label={t('plan.editor.day')}>
+        <DayPicker label={t('plan.editor.day')} week={week} {...getPickerProps('day')} />
+      </Field>
+      <FormTextField
+        control={control}
+        name="durationMin"
+        rules={buildNumberRules(t, { isRequired: true, isInteger: true, ...limits.durationMin })}
+        label={t('plan.editor.duration')}
+        unit={t('common.units.min')}
+        inputMode="numeric"
+        selectTextOnFocus
+      />
+      <ChipPicker
+        label={t('plan.editor.durationPresets')}
+        options={durationOptions}
+        {...getPickerProps('durationMin')}
+      />
+      <AssigneeField horseId={week.horseId} {...getPickerProps('assigneeId')} />
+    </BottomSheet>
+  );
+}
