@@ -15,3 +15,6 @@ export const tickPlanItem = (api, { itemId, weekStart }) =>
 
 export const untickPlanItem = (api, { itemId, weekStart }) =>
   api.delete(`/plan-items/${itemId}/tick`, { params: { weekStart } });
+
+/** @returns {Promise<import('../schema').Reminder[]>} */
+export const listReminders = async api => (await api.get('/reminders')).items;

@@ -1,22 +1,18 @@
 import { useMemo } from 'react';
 
 import { useUserRuntime } from '../../runtime/contexts';
-import { PERSISTED_QUERY_OPTIONS } from '../queryCache';
 import { useApiMutation, useApiQuery } from '../queryHooks';
 import { queryKeys } from '../queryKeys';
 import { useOutboxEntries } from '../sync/hooks';
 import { getPlanCalendar, setWeekPlan } from './endpoints';
 import { applyPendingTicks } from './pendingTicks';
 import { selectPlanWeek } from './planCalendar';
+import { PLAN_CALENDAR_QUERY } from './queries';
 
 /** One week of a horse, with unsent ticks and sessions. Only old weeks need a connection. */
 export function usePlanWeek({ horseId, weekStart }) {
   const outboxEntries = useOutboxEntries();
-  const calendarQuery = useApiQuery({
-    ...PERSISTED_QUERY_OPTIONS,
-    queryKey: queryKeys.planCalendar,
-    request: getPlanCalendar,
-  });
+  const calendarQuery = useApiQuery(PLAN_CALENDAR_QUERY);
   const isBeforeCalendar = weekStart < calendarQuery.data?.firstWeekStart;
   const pastWeekQuery = useApiQuery({
     queryKey: queryKeys.pastPlanWeek(weekStart),

@@ -2,19 +2,8 @@ import { addDays } from '../../i18n/dates';
 
 /** @typedef {import('../schema').PlanCalendar} PlanCalendar */
 
-const isTickOf = (tick, { itemId, weekStart }) =>
+export const isTickOf = (tick, { itemId, weekStart }) =>
   tick.itemId === itemId && tick.weekStart === weekStart;
-
-export function isItemDone(ticks, { itemId, weekStart }) {
-  return ticks.some(tick => isTickOf(tick, { itemId, weekStart }));
-}
-
-/** Returns `ticks` after a tick, which a `session` may have caused, or an untick. */
-export function applyTickChange(ticks, { itemId, weekStart, isDone, session = null }) {
-  return isDone
-    ? [...ticks, { itemId, weekStart, session }]
-    : ticks.filter(tick => !isTickOf(tick, { itemId, weekStart }));
-}
 
 /**
  * Returns one week of a horse: its latest plan that starts no later, with that week's ticks.
