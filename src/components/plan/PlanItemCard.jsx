@@ -35,7 +35,7 @@ export function PlanItemCard({ item, today, canTick, onPress }) {
     <Card variant={item.isDone ? 'muted' : 'surface'} style={styles.card}>
       <Row align="stretch">
         <Summary
- accessible
+          accessible
           aria-label={`${item.title}, ${formatters.formatLongDate(item.date)}, ${details}`}
           {...(onPress && { onPress })}
           style={styles.summary}

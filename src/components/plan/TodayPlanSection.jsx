@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { hasPermission } from '../../data/horses/permissions';
 import { usePlanWeek } from '../../data/plans/hooks';
 import { useToday } from '../../hooks/useClockValue';
 import { getWeekStart } from '../../i18n/dates';
@@ -27,7 +28,7 @@ export function TodayPlanSection({ horse }) {
           key={item.id}
           item={item}
           today={today}
-          canTick={horse.permissions.includes('manage_plan')}
+          canTick={hasPermission(horse, 'manage_plan')}
           onPress={() => navigation.dispatch(buildOpenTabAction('Plan', { horseId: horse.id }))}
         />
       ))}

@@ -12,6 +12,7 @@ import { useToast } from '../../components/overlays/Toast';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import fieldLimits from '../../data/fieldLimits.json';
+import { hasPermission } from '../../data/horses/permissions';
 import { usePlanWeek } from '../../data/plans/hooks';
 import { useToday } from '../../hooks/useClockValue';
 import { addDays, countDaysBetween, getWeekStart } from '../../i18n/dates';
@@ -35,7 +36,7 @@ export function HorsePlan({ horse, horsePicker, weekOffset, onWeekOffsetChange }
   const weekStart = addDays(getWeekStart(today), weekOffset * 7);
   const weekQuery = usePlanWeek({ horseId: horse.id, weekStart });
   const [editedItem, setEditedItem] = useState(null);
-  const canManage = horse.permissions.includes('manage_plan');
+  const canManage = hasPermission(horse, 'manage_plan');
   const isEditable = canManage && weekOffset >= 0;
 
   function handleAddItem(day = Math.max(0, countDaysBetween(weekStart, today))) {

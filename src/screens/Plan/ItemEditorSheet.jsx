@@ -87,7 +87,11 @@ export function ItemEditorSheet({ week, item, onClose }) {
         </>
       }
     >
-      <SegmentedPicker label={t('plan.editor.type')} options={typeOptions} {...getPickerProps('type')} />
+      <SegmentedPicker
+        label={t('plan.editor.type')}
+        options={typeOptions}
+        {...getPickerProps('type')}
+      />
       <FormTextField
         control={control}
         name="title"

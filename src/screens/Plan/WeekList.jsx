@@ -93,6 +93,7 @@ export function WeekList({ week, today, canTick, isEditable, scrollRef, onAddIte
         dragActivationDelay={DRAG_ACTIVATION_DELAY_MS}
         activeItemScale={1.03}
         activeItemShadowOpacity={0}
+        inactiveItemOpacity={1}
         enableActiveItemSnap={false}
         itemEntering={null}
         itemExiting={null}
