@@ -13,6 +13,7 @@ import { createThemedStyles } from '../../theme';
 export function DayRow({ date, dateColor, children }) {
   const styles = useStyles();
   const { formatWithPattern } = useFormatters();
+  const weekday = date && formatWithPattern(date, 'ddd');
   return (
     <Row align="flex-start" gap="sm">
       <View aria-hidden style={styles.date}>
@@ -22,7 +23,7 @@ export function DayRow({ date, dateColor, children }) {
               {formatWithPattern(date, 'D')}
             </AppText>
             <AppText variant="label" color={dateColor} maxFontSizeMultiplier={1.15}>
-              {formatWithPattern(date, 'ddd')}
+              {weekday}
             </AppText>
           </>
         ) : null}

@@ -82,7 +82,7 @@ export function HorsePlan({ horse, horsePicker, weekOffset, onWeekOffsetChange }
         <WeekHeader
           weekStart={weekStart}
           hasAddButton={canManage}
-          canAdd={isEditable && Boolean(weekQuery.data)}
+          canAdd={Boolean(isEditable && weekQuery.data)}
           onWeekStep={step => onWeekOffsetChange(weekOffset + step)}
           onAddItem={handleAddItem}
         />

@@ -1,4 +1,4 @@
-import { useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -21,12 +21,17 @@ import { DayPicker } from './WeekStrip';
 const DURATION_PRESETS_MIN = ['20', '30', '45', '60', '90'];
 const limits = fieldLimits.PlanItemUpdate;
 
+function usePickerProps(control, name) {
+  const { value, onChange } = useController({ control, name }).field;
+  return { value, onChange };
+}
+
 /** Edits `item`, or adds it if `week` does not have its id. */
 export function ItemEditorSheet({ week, item, onClose }) {
   const { t } = useTranslation();
   const confirmDiscard = useDiscardConfirmation();
   const setWeekPlan = useSetWeekPlan(week);
-  const { control, formState, handleSubmit, setValue, watch } = useForm({
+  const { control, formState, handleSubmit, setValue } = useForm({
     defaultValues: {
       title: item.title,
       type: item.type,
@@ -35,9 +40,13 @@ export function ItemEditorSheet({ week, item, onClose }) {
       assigneeId: item.assigneeId,
     },
   });
+  const typeProps = usePickerProps(control, 'type');
+  const dayProps = usePickerProps(control, 'day');
+  const assigneeProps = usePickerProps(control, 'assigneeId');
+  const durationText = useWatch({ control, name: 'durationMin' });
   const { isDirty } = formState;
   const isNew = !week.items.some(({ id }) => id === item.id);
-  const defaultTitle = t(`sessions.titles.${watch('type')}`);
+  const defaultTitle = t(`sessions.titles.${typeProps.value}`);
   const typeOptions = Object.keys(SESSION_TYPE_ICONS).map(type => ({
     value: type,
     label: t(`common.sessionTypes.${type}`),
@@ -60,16 +69,15 @@ export function ItemEditorSheet({ week, item, onClose }) {
     setWeekPlan.mutate({ items }, { onSuccess: onClose });
   }
 
+  function handleDurationPreset(text) {
+    setValue('durationMin', text, { shouldDirty: true, shouldValidate: true });
+  }
+
   async function handleClose() {
     if (!isDirty || (await confirmDiscard())) {
       onClose();
     }
   }
-
-  const getPickerProps = name => ({
-    value: watch(name),
-    onChange: value => setValue(name, value, { shouldDirty: true, shouldValidate: true }),
-  });
 
   return (
     <BottomSheet
@@ -87,11 +95,7 @@ export function ItemEditorSheet({ week, item, onClose }) {
         </>
       }
     >
-      <SegmentedPicker
-        label={t('plan.editor.type')}
-        options={typeOptions}
-        {...getPickerProps('type')}
-      />
+      <SegmentedPicker label={t('plan.editor.type')} options={typeOptions} {...typeProps} />
       <FormTextField
         control={control}
         name="title"
@@ -101,7 +105,7 @@ export function ItemEditorSheet({ week, item, onClose }) {
         returnKeyType="done"
       />
       <Field label={t('plan.editor.day')}>
-        <DayPicker label={t('plan.editor.day')} week={week} {...getPickerProps('day')} />
+        <DayPicker label={t('plan.editor.day')} week={week} {...dayProps} />
       </Field>
       <FormTextField
         control={control}
@@ -115,9 +119,10 @@ export function ItemEditorSheet({ week, item, onClose }) {
       <ChipPicker
         label={t('plan.editor.durationPresets')}
         options={durationOptions}
-        {...getPickerProps('durationMin')}
+        value={durationText}
+        onChange={handleDurationPreset}
       />
-      <AssigneeField horseId={week.horseId} {...getPickerProps('assigneeId')} />
+      <AssigneeField horseId={week.horseId} {...assigneeProps} />
     </BottomSheet>
   );
 }

@@ -16,12 +16,13 @@ function DayCell({ week, day, isHighlighted, ...props }) {
   const styles = useStyles();
   const { formatWithPattern } = useFormatters();
   const date = addDays(week.weekStart, day);
+  const weekday = capitalizeText(formatWithPattern(date, 'ddd'));
   const items = week.items.filter(item => item.day === day).slice(0, MAX_DOT_COUNT);
   const Container = props.onPress ? Touchable : View;
   return (
     <Container style={styles.cell} {...props}>
       <AppText variant="caption" maxFontSizeMultiplier={1.3} style={styles.weekday}>
-        {capitalizeText(formatWithPattern(date, 'ddd'))}
+        {weekday}
       </AppText>
       <View style={[styles.disc, isHighlighted && styles.highlightedDisc]}>
         <AppText
@@ -69,6 +70,8 @@ export function WeekStrip({ week, today, onAddItem }) {
 export function DayPicker({ week, label, value, onChange }) {
   const styles = useStyles();
   const { formatWithPattern } = useFormatters();
+  const formatWeekday = day =>
+    capitalizeText(formatWithPattern(addDays(week.weekStart, day), 'dddd'));
   return (
     <Row role="radiogroup" aria-label={label} style={styles.strip}>
       {DAYS.map(day => (
@@ -78,7 +81,7 @@ export function DayPicker({ week, label, value, onChange }) {
           day={day}
           isHighlighted={day === value}
           role="radio"
-          aria-label={capitalizeText(formatWithPattern(addDays(week.weekStart, day), 'dddd'))}
+          aria-label={formatWeekday(day)}
           aria-checked={day === value}
           onPress={() => onChange(day)}
         />

@@ -541,6 +541,103 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "week_plans",
+        sa.Column("horse_id", sa.Uuid(), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("revision", sa.Uuid(), nullable=False),
+        sa.Column(
+            "template",
+            sa.Enum(
+                "basic",
+                "competition",
+                "young_horse",
+                name="plantemplate",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.CheckConstraint(
+            "EXTRACT(ISODOW FROM week_start) = 1", name=op.f("ck_week_plans_week_start")
+        ),
+        sa.ForeignKeyConstraint(
+            ["horse_id"], ["horses.id"], name=op.f("fk_week_plans_horse_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("horse_id", "week_start", name=op.f("pk_week_plans")),
+    )
+    op.create_table(
+        "plan_items",
+        sa.Column("horse_id", sa.Uuid(), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Integer(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "ride",
+                "groundwork",
+                "other",
+                name="sessiontype",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint("day BETWEEN 0 AND 6", name=op.f("ck_plan_items_day")),
+        sa.CheckConstraint("duration_min BETWEEN 1 AND 1440", name=op.f("ck_plan_items_duration")),
+        sa.ForeignKeyConstraint(
+            ["horse_id", "assignee_id"],
+            ["horse_members.horse_id", "horse_members.user_id"],
+            name=op.f("fk_plan_items_horse_id_assignee_id"),
+            ondelete="SET NULL (assignee_id)",
+        ),
+        sa.ForeignKeyConstraint(
+            ["horse_id", "week_start"],
+            ["week_plans.horse_id", "week_plans.week_start"],
+            name=op.f("fk_plan_items_horse_id_week_start"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("horse_id", "week_start", "id", name=op.f("pk_plan_items")),
+    )
+    op.create_index(op.f("ix_plan_items_id"), "plan_items", ["id"], unique=False)
+    op.create_table(
+        "plan_ticks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("horse_id", sa.Uuid(), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "EXTRACT(ISODOW FROM week_start) = 1", name=op.f("ck_plan_ticks_week_start")
+        ),
+        sa.ForeignKeyConstraint(
+            ["horse_id"], ["horses.id"], name=op.f("fk_plan_ticks_horse_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["training_sessions.id"],
+            name=op.f("fk_plan_ticks_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_plan_ticks")),
+        sa.UniqueConstraint(
+            "horse_id",
+            "week_start",
+            "item_id",
+            "session_id",
+            name=op.f("uq_plan_ticks_horse_id_week_start_item_id_session_id"),
+            postgresql_nulls_not_distinct=True,
+        ),
+    )
+    op.create_index(op.f("ix_plan_ticks_session_id"), "plan_ticks", ["session_id"], unique=False)
+    op.create_table(
         "session_companions",
         sa.Column("session_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -606,6 +703,9 @@ def downgrade() -> None:
     op.drop_table("tracks")
     op.drop_table("session_photos")
     op.drop_table("session_companions")
+    op.drop_table("plan_ticks")
+    op.drop_table("plan_items")
+    op.drop_table("week_plans")
     op.drop_table("training_sessions")
     op.drop_table("horse_members")
     op.drop_table("horse_follows")
