@@ -1,22 +1,39 @@
 import { calculatePlaneDistance } from './odometer';
 
-export const PASS_RADIUS_M = 15;
+const PASS_RADIUS_M = 15;
 const APPROACH_RADIUS_M = 45;
-const ARC_PER_CHORD = 1.1;
+const APPROACH_GAIN = 0.1;
+const ARC_PER_CHORD = 1.12;
 const JITTER_MARGIN_M = 5;
 const MIN_PASS_INTERVAL_M = 40;
 
-/** The middle of a short side, at `point`, which the rider was passing at `odometerM`. */
-export function createCheckpoint(point, odometerM) {
+/** The middle of a short side, at `initialPoint`, which the rider was passing at `odometerM`. */
+export function createCheckpoint(initialPoint, odometerM) {
+  let point = initialPoint;
   let lastPassOdometerM = odometerM;
   let wasAhead = false;
+  let approachM = null;
 
   /** Negative while the checkpoint is ahead of the rider. */
   function getOvershootM({ x, y, heading }) {
     return heading ? (x - point.x) * heading.x + (y - point.y) * heading.y : 0;
   }
 
+  function measureApproach(reading) {
+    const overshootM = getOvershootM(reading);
+    const chordM = calculatePlaneDistance(point, reading);
+    if (overshootM >= 0 || chordM > APPROACH_RADIUS_M) {
+      return null;
+    }
+    // Close to the checkpoint, the chord is mostly sideways position error.
+    return (chordM <= PASS_RADIUS_M ? -overshootM : chordM) * ARC_PER_CHORD;
+  }
+
   return {
+    movePoint(heading, distanceM) {
+      point = { x: point.x + heading.x * distanceM, y: point.y + heading.y * distanceM };
+    },
+
     /** Returns how far the rider is past the checkpoint if this reading passed it, else null. */
     detectPass(reading) {
       const overshootM = getOvershootM(reading);
@@ -25,21 +42,29 @@ export function createCheckpoint(point, odometerM) {
         wasAhead &&
         overshootM >= 0 &&
         overshootM <= reading.stepM + JITTER_MARGIN_M &&
-        calculatePlaneDistance(point, reading) <= PASS_RADIUS_M + overshootM &&
+        calculatePlaneDistance(point, reading) <= PASS_RADIUS_M + reading.speedMs &&
         reading.odometerM - lastPassOdometerM >= MIN_PASS_INTERVAL_M;
       wasAhead = overshootM < 0;
       lastPassOdometerM = isPass ? reading.odometerM : lastPassOdometerM;
       return isPass ? overshootM : null;
     },
 
-    /** Returns the distance left along the track, or null unless it is near and ahead. */
-    measureApproach(reading) {
-      const overshootM = getOvershootM(reading);
-      const chordM = calculatePlaneDistance(point, reading);
-      if (chordM <= PASS_RADIUS_M) {
-        return overshootM <= reading.stepM ? -overshootM : null;
+    /** Returns the smoothed distance left to the checkpoint, or null unless it is near and ahead. */
+    estimateApproach(reading) {
+      const measuredM = measureApproach(reading);
+      const predictedM = approachM - reading.stepM;
+      if (approachM === null || reading.isAfterGap) {
+        approachM = measuredM;
+      } else if (measuredM === null) {
+        approachM = predictedM <= PASS_RADIUS_M ? predictedM : null;
+      } else {
+        approachM = predictedM + (measuredM - predictedM) * APPROACH_GAIN;
       }
-      return overshootM < 0 && chordM <= APPROACH_RADIUS_M ? chordM * ARC_PER_CHORD : null;
+      return approachM;
+    },
+
+    resetApproach() {
+      approachM = null;
     },
   };
 }

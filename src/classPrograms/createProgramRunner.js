@@ -75,7 +75,7 @@ export function createProgramRunner({ services, i18n, recorder, programSettings 
     if (program) {
       checkVoice();
     }
-    if (program?.phases.some(phase => phase.isAfterHold)) {
+    if (program?.hasHold) {
       const isPermitted = await notification.requestPermission();
       store.setState({ isLockScreenActionAvailable: Boolean(isPermitted) });
     }

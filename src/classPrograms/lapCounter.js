@@ -1,12 +1,15 @@
 import { MAX_SPEED_AGE_MS } from '../recording/measurement';
 import { createCheckpoint } from './checkpoint';
 
-// A horse does not follow the measured line exactly. Half a metre outside it adds 3 m a lap.
-const INITIAL_EXCESS_M = 3;
+// A horse goes up to about 1.5 m outside the measured line, which adds up to 9 m a lap.
+const INITIAL_EXCESS_M = 4;
 // A pass is measured about as exactly as the count, so a small residual is applied in part.
 const POSITION_GAIN = 0.45;
-const LAP_LENGTH_GAIN = 0.25;
+const LAP_LENGTH_GAIN = 0.3;
+const CHECKPOINT_GAIN = 0.25;
 const MAX_NOISE_RESIDUAL_M = 18;
+// Nobody has turned this soon after the cue, and the pass that ends the lap may lie within it.
+const SLOWING_DISTANCE_M = 15;
 
 /**
  * Turns odometer readings into the distance along an oval's measured line. The first reading is the
@@ -16,14 +19,15 @@ export function createLapCounter(ovalLengthM) {
   const halfLapM = ovalLengthM / 2;
   /** The start point and, once it has been reached, the opposite one. */
   let checkpoints = [];
-  /** @type {'counting' | 'suspended' | 'seeking'} */
-  let mode = 'counting';
   let lastReading = null;
   let distanceM = 0;
   let riddenLapM = ovalLengthM + INITIAL_EXCESS_M;
   /** A distance at which the rider is at the start point. */
   let startOffsetM = 0;
-  let seekTargetM = 0;
+  /** The odometer value at which counting stops for a hold. */
+  let suspensionOdometerM = Infinity;
+  /** After a hold, the distance that the next checkpoint gets. */
+  let seekTargetM = null;
   /** False from a gap, pause or hold until the next pass. */
   let isSynchronized = true;
   let lapStartOdometerM = 0;
@@ -51,6 +55,9 @@ export function createLapCounter(ovalLengthM) {
     const residualM = offsetM - Math.round(offsetM / ovalLengthM) * ovalLengthM;
     const isNoise = isSynchronized && Math.abs(residualM) <= MAX_NOISE_RESIDUAL_M;
     distanceM += residualM * (isNoise ? POSITION_GAIN : 1);
+    if (isNoise) {
+      checkpoints[checkpointIndex].movePoint(lastReading.heading, residualM * CHECKPOINT_GAIN);
+    }
     isSynchronized = true;
     if (checkpointIndex === 0) {
       completeLap(lastReading.odometerM - overshootM);
@@ -81,12 +88,13 @@ export function createLapCounter(ovalLengthM) {
   }
 
   function seekCheckpoint(reading) {
-    const approachesM = checkpoints.map(checkpoint => checkpoint.measureApproach(reading));
+    const approachesM = checkpoints.map(checkpoint => checkpoint.estimateApproach(reading));
     const index = approachesM.findIndex(approachM => approachM !== null);
     distanceM = seekTargetM - (approachesM[index] ?? halfLapM);
-    if (index >= 0 && !reading.isAfterGap && approachesM[index] <= reading.stepM) {
+    if (index >= 0 && approachesM[index] <= reading.speedMs) {
       startOffsetM = seekTargetM - index * halfLapM;
-      mode = 'counting';
+      seekTargetM = null;
+      isSynchronized = true;
     }
   }
 
@@ -103,24 +111,25 @@ export function createLapCounter(ovalLengthM) {
       if (reading.isAfterGap) {
         desynchronize();
       }
-      if (mode === 'counting') {
-        countReading(reading);
-      } else if (mode === 'seeking') {
+      if (seekTargetM !== null) {
         seekCheckpoint(reading);
+      } else if (reading.odometerM <= suspensionOdometerM) {
+        countReading(reading);
       }
     },
 
     /** Stops counting while the rider changes direction. */
     suspendCounting() {
-      mode = 'suspended';
-      desynchronize();
+      suspensionOdometerM = lastReading.odometerM + SLOWING_DISTANCE_M;
     },
 
     /** Resumes counting, and returns the distance that the next middle of a short side gets. */
     seekShortSide() {
-      mode = 'seeking';
-      seekTargetM = (Math.ceil(distanceM / halfLapM) + 1) * halfLapM;
-      seekCheckpoint(lastReading);
+      desynchronize();
+      checkpoints.forEach(checkpoint => checkpoint.resetApproach());
+      suspensionOdometerM = Infinity;
+      distanceM = Math.ceil(distanceM / halfLapM) * halfLapM;
+      seekTargetM = distanceM + halfLapM;
       return seekTargetM;
     },
 

@@ -3,6 +3,7 @@ import { createOdometer } from './odometer';
 import { createReinDetector } from './reinDetector';
 
 const TIMETABLE_APPROACH_S = 10;
+const OPPOSITE_REINS = { left: 'right', right: 'left' };
 
 /** The scheduler's position in timetable mode: seconds of riding time since `startMs`. */
 export function createTimetableSource(startMs) {
@@ -38,7 +39,7 @@ export function createTrackSource(ovalLengthM, startFix) {
     beginPause: lapCounter.desynchronize,
     beginHold: lapCounter.suspendCounting,
     endHold() {
-      reinDetector = createReinDetector();
+      reinDetector = createReinDetector(OPPOSITE_REINS[reinDetector.getRein()]);
       return lapCounter.seekShortSide();
     },
   };

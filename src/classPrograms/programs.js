@@ -51,6 +51,7 @@ export function buildProgram(classProgramId, settings) {
     id: classProgramId,
     cueMode,
     ovalLengthM: settings.ovalLengthM,
+    hasHold: definition.holdIndex !== undefined,
     phases: phaseIds.map((id, index) => ({
       ...PHASES[id],
       id,

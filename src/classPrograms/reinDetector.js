@@ -2,7 +2,7 @@
 const MIN_SWEPT_AREA_M2 = 500;
 
 /** Finds the direction of travel from the signed area that odometer readings sweep. */
-export function createReinDetector() {
+export function createReinDetector(assumedRein = null) {
   let previous = null;
   let sweptAreaM2 = 0;
   return {
@@ -11,10 +11,10 @@ export function createReinDetector() {
       previous = reading;
     },
 
-    /** Returns `left` (anticlockwise), `right`, or null while it is unknown. */
+    /** Returns `left` (anticlockwise), `right`, or `assumedRein` while it is unknown. */
     getRein() {
       if (Math.abs(sweptAreaM2) < MIN_SWEPT_AREA_M2) {
-        return null;
+        return assumedRein;
       }
       return sweptAreaM2 > 0 ? 'left' : 'right';
     },

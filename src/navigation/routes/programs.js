@@ -1,1 +1,11 @@
-export const programRoutes = [];
+import { ProgramPickerScreen } from '../../screens/ProgramPicker/ProgramPickerScreen';
+
+export const programRoutes = [
+  {
+    name: 'ProgramPicker',
+    component: ProgramPickerScreen,
+    path: 'programs',
+    isDark: true,
+    isForm: true,
+  },
+];

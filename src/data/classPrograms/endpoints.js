@@ -1,0 +1,3 @@
+/** @returns {Promise<import('../schema').PreviousProgramRun[]>} */
+export const listPreviousProgramRuns = (api, sessionId) =>
+  api.get(`/sessions/${sessionId}/previous-program-runs`);
