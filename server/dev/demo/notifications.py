@@ -3,6 +3,8 @@ from datetime import timedelta
 
 from dev.demo.community import Community
 from hovtakt.context import Context
+from hovtakt.horses.models import HorseRole
+from hovtakt.horses.notifications import send_role_notification
 from hovtakt.notifications.kinds import NotificationCategory, NotificationKind, NotificationText
 from hovtakt.notifications.queries import mark_read_until
 from hovtakt.notifications.sending import send_notification
@@ -36,6 +38,17 @@ async def seed_notifications(context: Context, community: Community) -> None:
             key=f"demo:{age}",
             params=params,
             actor=actor,
+        )
+    for actor, horse_key, role, age in [
+        (riders["maja"], "stjarna", HorseRole.RIDER, timedelta(days=62, minutes=200)),
+        (riders["sara"], "gloi", HorseRole.COOWNER, timedelta(days=75, minutes=45)),
+    ]:
+        await send_role_notification(
+            replace(context, now=context.now - age),
+            actor=actor,
+            horse=community.horses[horse_key],
+            member_id=riders["elin"].id,
+            role=role,
         )
     await mark_read_until(
         context.db_session, user_id=riders["elin"].id, until=context.now - timedelta(hours=3)

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { isUrgent } from '../../data/notifications/createNotificationReceiver';
 import { useAppRuntime, useUserRuntime } from '../../runtime/contexts';
 import { createThemedStyles } from '../../theme';
 import { AppText } from '../AppText';
@@ -32,8 +33,7 @@ function BannerCard({ notification: { id, category, title, body, url }, receiver
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
-    // An alert about a rider who may need help stays until it is opened or closed.
-    if (category === 'liveRides') {
+    if (isUrgent(category)) {
       return undefined;
     }
     const timer = services.clock.setTimeout(receiver.dismissBanner, DISPLAY_DURATION_MS);

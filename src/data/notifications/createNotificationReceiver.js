@@ -17,6 +17,9 @@ const AFFECTED_QUERY_KEYS = {
 // The phone has scheduled these itself, so presenting the server's copy would alert twice.
 const LOCALLY_SCHEDULED_CATEGORIES = ['plan', 'shoeing'];
 
+/** A live ride alert can mean that a rider needs help, so it must not pass unseen. */
+export const isUrgent = category => category === 'liveRides';
+
 const reportFailure = error => console.warn('Local notification call failed', error);
 
 /**
@@ -48,12 +51,13 @@ export function createNotificationReceiver({
   }
 
   function presentNotification(notification) {
+    const { bannerNotification } = store.getState();
     if (appState.currentState === 'background') {
       const { id, key, title, body, url } = notification;
       shownKeys.add(key);
       const data = { url, notificationId: id };
       localNotifications.show({ id: key, title, body, data }).catch(reportFailure);
-    } else {
+    } else if (isUrgent(notification.category) || !isUrgent(bannerNotification?.category)) {
       store.setState({ bannerNotification: notification });
     }
   }

@@ -60,6 +60,15 @@ test.each(['active', 'background'])('removes a withdrawn notification when %s', 
   expect(getPresentedTitles()).toEqual({ banner: null, local: [] });
 });
 
+test('does not replace a live ride banner with a like', async () => {
+  const { receiveMessage, getPresentedTitles } = await startReceiver();
+  await receiveMessage(buildPushMessage({ category: 'liveRides', title: 'Sara står stilla' }));
+
+  await receiveMessage(buildPushMessage({ category: 'engagement' }));
+
+  expect(getPresentedTitles().banner).toBe('Sara står stilla');
+});
+
 test('does not repeat a reminder that the phone schedules itself', async () => {
   const { receiveMessage, getPresentedTitles } = await startReceiver('background');
 
