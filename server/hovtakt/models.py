@@ -9,6 +9,7 @@ import hovtakt.merits.models
 import hovtakt.notifications.models
 import hovtakt.plans.models
 import hovtakt.rate_limits.models
+import hovtakt.reminders.models
 import hovtakt.sessions.models
 import hovtakt.stables.models
 import hovtakt.tracks.models

@@ -9,6 +9,7 @@ import { openSync } from '../data/sync/openSync';
 import { createRealtimeClient } from '../realtime/createRealtimeClient';
 import { createRecorder } from '../recording/createRecorder';
 import { createRideDraft } from '../recording/rideDraft';
+import { openReminders } from '../reminders/openReminders';
 import { createWatchRemote } from '../watch/createWatchRemote';
 
 /** Creates and connects the objects that live for as long as one user is signed in. */
@@ -23,6 +24,7 @@ export async function createUserRuntime({ services, auth, i18n, userId }) {
   const sync = await openSync({ ...core, recorder });
   const { sessionDefaults } = sync;
   const programSettings = await openProgramSettings(core);
+  const reminders = await openReminders({ ...core, outbox: sync.outbox });
   const programRunner = createProgramRunner({ ...core, recorder, programSettings });
   const rideDraft = createRideDraft({ ...core, recorder, sessionDefaults, programSettings });
   const watchRemote = createWatchRemote({
@@ -42,6 +44,7 @@ export async function createUserRuntime({ services, auth, i18n, userId }) {
     rideDraft.dispose();
     programRunner.dispose();
     await recorder.dispose();
+    await reminders.dispose();
     await sync.dispose();
     queryCache.dispose();
   }

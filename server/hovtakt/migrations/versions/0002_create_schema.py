@@ -231,6 +231,15 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_photos_uploader_id"), "photos", ["uploader_id"], unique=False)
     op.create_table(
+        "reminder_runs",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_reminder_runs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_reminder_runs")),
+    )
+    op.create_table(
         "session_tombstones",
         sa.Column("rider_id", sa.Uuid(), nullable=False),
         sa.Column("session_id", sa.Uuid(), nullable=False),
@@ -715,6 +724,7 @@ def downgrade() -> None:
     op.drop_table("horses")
     op.drop_table("user_follows")
     op.drop_table("session_tombstones")
+    op.drop_table("reminder_runs")
     op.drop_table("photos")
     op.drop_table("notifications")
     op.drop_table("disabled_notification_categories")
