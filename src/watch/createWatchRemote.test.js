@@ -1,22 +1,10 @@
 import { v4 as createUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 
-import { createEmitter } from '../../dev/fakes/createEmitter';
+import { createFakeAppState } from '../../test/createFakeAppState';
 import { createRideDraftHarness } from '../../test/recording/createRideDraftHarness';
 import { createI18n } from '../i18n/createI18n';
 import { createWatchRemote } from './createWatchRemote';
-
-function createFakeAppState() {
-  const changes = createEmitter();
-  return {
-    currentState: 'active',
-    addEventListener: (_event, listener) => ({ remove: changes.subscribe(listener) }),
-    setState(state) {
-      this.currentState = state;
-      changes.emit(state);
-    },
-  };
-}
 
 function createFakeProgramRunner() {
   const store = createStore(() => ({ status: 'none', phaseLabel: '' }));

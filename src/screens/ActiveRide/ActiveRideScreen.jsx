@@ -1,13 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
+import { MinimizeRideButton } from '../../components/ride/MinimizeRideButton';
+import { RideControls } from '../../components/ride/RideControls';
+import { RideWarnings } from '../../components/ride/RideWarnings';
 import { useRecorderState } from '../../components/ride/useRecorderState';
 import { buildOpenTabAction } from '../../navigation/resolveDeepLink';
+import { ProgramRunnerView } from '../ProgramRunner/ProgramRunnerView';
 import { FreeRideView } from './FreeRideView';
 
 export function ActiveRideScreen({ navigation }) {
   const isFocused = useIsFocused();
   const status = useRecorderState(state => state.status);
+  const hasProgram = useRecorderState(state => Boolean(state.setup?.classProgramId));
 
   // Navigation follows the status, because the watch and the pause timeout also end a ride.
   useEffect(() => {
@@ -18,5 +23,14 @@ export function ActiveRideScreen({ navigation }) {
     }
   }, [isFocused, navigation, status]);
 
+  if (hasProgram) {
+    return (
+      <ProgramRunnerView
+        notices={<RideWarnings isGpsRequired={false} />}
+        controls={<RideControls />}
+        headerAction={<MinimizeRideButton />}
+      />
+    );
+  }
   return <FreeRideView />;
 }
