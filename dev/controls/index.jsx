@@ -2,6 +2,7 @@ import { Fragment } from 'react';
 import { createRoot } from 'react-dom/client';
 
 import { PhoneControls } from './PhoneControls';
+import { ProgramControls } from './ProgramControls';
 import { WatchControls } from './WatchControls';
 
 const root = createRoot(document.getElementById('controls'));
@@ -12,6 +13,7 @@ function renderControls() {
     root.render(
       <Fragment key={performance.timeOrigin}>
         <PhoneControls {...preview} />
+        <ProgramControls {...preview} />
         <WatchControls {...preview} />
       </Fragment>,
     );

@@ -1,3 +1,4 @@
+from dev.demo.class_programs import seed_program_rides
 from dev.demo.follows import seed_follows
 from dev.demo.horses import seed_horses
 from dev.demo.merits import seed_merits
@@ -14,6 +15,7 @@ DEMO_STEPS = [
     seed_horses,
     seed_follows,
     seed_sessions,
+    seed_program_rides,
     seed_merits,
     seed_plans,
     seed_notifications,
