@@ -60,6 +60,14 @@ test('corrects section 2 from trot to tölt', { tag: '@acceptance-3' }, async ({
   });
 });
 
+test('scrolls to the sections from the menu', async ({ phone }) => {
+  await openSavedRide(phone);
+
+  await chooseSessionAction(phone, 'Rätta gångarter');
+
+  await expect(getSectionRow(phone, 1)).toBeInViewport();
+});
+
 test('adds a companion found by search', async ({ phone }) => {
   const companion = await createAccount({ displayName: 'Þórdís Sällskapsdóttir' });
   const { getStoredRide } = await openSavedRide(phone);

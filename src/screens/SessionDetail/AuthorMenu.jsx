@@ -1,4 +1,5 @@
 import menuIcon from '@iconify-icons/mdi/dots-horizontal';
+import gaitIcon from '@iconify-icons/mdi/horseshoe';
 import editIcon from '@iconify-icons/mdi/pencil-outline';
 import deleteIcon from '@iconify-icons/mdi/trash-can-outline';
 import { useNavigation } from '@react-navigation/native';
@@ -14,7 +15,7 @@ import { VISIBILITY_ICONS } from '../../components/sessions/sessionIcons';
 import { useSessionActions } from '../../data/sessions/hooks';
 import { VisibilitySheet } from './VisibilitySheet';
 
-export function AuthorMenu({ session }) {
+export function AuthorMenu({ session, onShowSections }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
@@ -48,6 +49,12 @@ export function AuthorMenu({ session }) {
       description: t('sessions.edit.description'),
       icon: editIcon,
       onPress: () => navigation.navigate('SessionEdit', { sessionId: session.id }),
+    },
+    session.sections.length > 0 && {
+      label: t('sessions.correction.action'),
+      description: t('sessions.correction.description'),
+      icon: gaitIcon,
+      onPress: onShowSections,
     },
     {
       label: t('sessions.visibility.change'),

@@ -1,5 +1,5 @@
 import hiddenIcon from '@iconify-icons/mdi/shield-home-outline';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
@@ -11,6 +11,7 @@ import { SyncStatusBanner } from '../../components/sync/SyncStatusBanner';
 import { useRefreshControl } from '../../components/useRefreshControl';
 import { useSessionActions } from '../../data/sessions/hooks';
 import { useUserRuntime } from '../../runtime/contexts';
+import { AuthorMenu } from './AuthorMenu';
 import { GaitShares } from './GaitShares';
 import { SessionHero } from './SessionHero';
 import { SessionNotesCard } from './SessionNotesCard';
@@ -19,6 +20,8 @@ import { SpeedCard } from './SpeedCard';
 import { useSessionRoute } from './useSessionRoute';
 
 const SOLID_BAR_SCROLL_OFFSET = 120;
+// Leaves room for the top bar and the title above the first section.
+const FIRST_SECTION_VIEW_OFFSET = 150;
 
 export function SessionContent({ query }) {
   const { t } = useTranslation();
@@ -27,15 +30,23 @@ export function SessionContent({ query }) {
   const session = query.data;
   const { trackQuery, trackPointLists, routePointLists, isTrimmed } = useSessionRoute(session);
   const refreshControl = useRefreshControl(query.refetch);
+  const listRef = useRef(null);
   const [isScrolled, setIsScrolled] = useState(false);
 
   const isAuthor = session.rider.id === userId;
   const hasRoute = routePointLists.length > 0;
 
+  function scrollToSections() {
+    listRef.current.scrollToIndex({ index: 0, viewOffset: FIRST_SECTION_VIEW_OFFSET });
+  }
+
   return (
     <Screen layout="fill">
-      <SessionTopBar session={session} isAuthor={isAuthor} isSolid={isScrolled} />
+      <SessionTopBar session={session} isSolid={isScrolled}>
+        {isAuthor ? <AuthorMenu session={session} onShowSections={scrollToSections} /> : null}
+      </SessionTopBar>
       <RideSectionList
+        ref={listRef}
         sections={session.sections}
         onCorrect={isAuthor ? corrections => correctSections(session, corrections) : null}
         refreshControl={refreshControl}

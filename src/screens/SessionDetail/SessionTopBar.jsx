@@ -5,10 +5,9 @@ import { BackButton } from '../../components/ScreenHeader';
 import { formatSessionTitle } from '../../components/sessions/formatSessionTitle';
 import { Row } from '../../components/Stack';
 import { createThemedStyles } from '../../theme';
-import { AuthorMenu } from './AuthorMenu';
 
 /** Floats over the map, and gets a background and the title once the page has scrolled. */
-export function SessionTopBar({ session, isAuthor, isSolid }) {
+export function SessionTopBar({ session, isSolid, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -19,7 +18,7 @@ export function SessionTopBar({ session, isAuthor, isSolid }) {
           {formatSessionTitle(t, session)}
         </AppText>
       ) : null}
-      {isAuthor ? <AuthorMenu session={session} /> : null}
+      {children}
     </Row>
   );
 }

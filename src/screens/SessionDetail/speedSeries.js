@@ -1,6 +1,6 @@
 import { calculateDistance } from '../../geometry/coordinates';
 
-const MAX_BUCKET_COUNT = 120;
+const MAX_BUCKET_COUNT = 240;
 const MIN_BUCKET_S = 5;
 const MAX_FIX_INTERVAL_S = 10;
 
@@ -35,7 +35,7 @@ function averageSpeeds(pointLists, bucketS) {
     .map(({ index, durationS, distanceM }) => ({ index, speedMs: distanceM / durationS }));
 }
 
-/** Returns at most 120 `{offsetS, speedMs}`, in one list per part of the ride that has a track. */
+/** Returns at most 240 `{offsetS, speedMs}`, in one list per part of the ride that has a track. */
 export function buildSpeedSeries(pointLists, durationS) {
   const bucketS = Math.max(MIN_BUCKET_S, Math.ceil(durationS / MAX_BUCKET_COUNT));
   const series = [];
