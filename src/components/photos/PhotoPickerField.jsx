@@ -119,7 +119,7 @@ export function PhotoPickerField({ label, value, onChange, children }) {
 
 const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   cameraTile: {
-    minHeight: 84,
+    minHeight: 96,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

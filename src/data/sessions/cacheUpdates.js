@@ -1,3 +1,4 @@
+import { cacheTicks } from '../plans/pendingTicks';
 import { queryKeys } from '../queryKeys';
 import { compareSessions } from './pendingSessions';
 import { addSessionToWeeks, removeSessionFromWeeks } from './weekTotals';
@@ -44,6 +45,7 @@ function updateWeeks(queryClient, overview, applySession) {
 }
 
 export async function cacheCreatedSession(queryClient, { body, overview }, session) {
+  await cacheTicks(queryClient, 'createSession', { body });
   await cancelOutdatedQueries(queryClient, session.id);
   queryClient.setQueryData(queryKeys.session(session.id), session);
   queryClient.setQueryData(queryKeys.track(session.id), toVisibleTrack(body.track));
@@ -68,6 +70,7 @@ export async function cacheEditedSession(queryClient, payload, session) {
 }
 
 export async function cacheDeletedSession(queryClient, { overview }) {
+  await cacheTicks(queryClient, 'deleteSession', { overview });
   await cancelOutdatedQueries(queryClient, overview.id);
   queryClient.removeQueries({ queryKey: queryKeys.session(overview.id) });
   queryClient.removeQueries({ queryKey: queryKeys.track(overview.id) });
