@@ -23,8 +23,8 @@ test('shows a quick log on the horse profile', { tag: '@acceptance-1' }, async (
 
   await expect.poll(listSessions).toMatchObject([{ durationS: 2700, distanceM: 6000 }]);
   await phone.openLink(`horses/${horse.id}`);
-  await expect(phone.getByRole('group', 'Pass 1')).toBeVisible();
-  await expect(phone.getByRole('group', 'Sträcka 6,0 km')).toBeVisible();
+  await expect(phone.getByRole('radio', 'Pass 1')).toBeVisible();
+  await expect(phone.getByRole('radio', 'Sträcka 6,0 km')).toBeVisible();
   await expect(phone.page.getByRole('button', { name: /Ridpass.*6,0 km.*45 min/ })).toBeVisible();
 });
 

@@ -7,12 +7,13 @@ Listeners run in order, in the request's transaction, after the change is flushe
 from collections.abc import Awaitable, Callable
 
 from hovtakt.context import Context
+from hovtakt.plans.ticks import tick_session_item
 from hovtakt.sessions.models import TrainingSession
 
 SessionListener = Callable[[Context, TrainingSession], Awaitable[None]]
 
 # Called once per session; a repeated POST does not call them again.
-SAVED_LISTENERS: list[SessionListener] = []
+SAVED_LISTENERS: list[SessionListener] = [tick_session_item]
 
 # Called after an edit, a change of visibility or a correction. Retries repeat the call.
 EDITED_LISTENERS: list[SessionListener] = []

@@ -6,6 +6,8 @@ import { ChipPicker } from '../../components/ChipPicker';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { HorsePicker } from '../../components/horses/HorsePicker';
 import { useToast } from '../../components/overlays/Toast';
+import { PlanItemField } from '../../components/plan/PlanItemField';
+import { usePlanItemChoice } from '../../components/plan/usePlanItemChoice';
 import { Screen } from '../../components/Screen';
 import { SegmentedPicker } from '../../components/SegmentedPicker';
 import { SaveButton } from '../../components/sessions/SaveButton';
@@ -50,12 +52,24 @@ export function QuickLogForm({ header, horses, params }) {
   const { allowLeaving } = useDiscardGuard(formState.isDirty);
 
   const horse = horses.find(({ id }) => id === horseId) ?? horses[0];
+  const { planItemId, planWeekStart } = params;
+  const planItemChoice = usePlanItemChoice({
+    horseId: horse.id,
+    date,
+    type,
+    planItemId,
+    planWeekStart,
+  });
 
   const createChangeHandler = name => value =>
     setValue(name, value, { shouldDirty: true, shouldValidate: true });
 
   const handleSave = handleSubmit(async values => {
-    await createSession({ ...buildManualSession(values, clock.now()), horse });
+    await createSession({
+      ...buildManualSession(values, clock.now()),
+      horse,
+      ...planItemChoice.sessionFields,
+    });
     showToast(t('sessions.quickLog.saved'));
     allowLeaving();
     navigation.goBack();
@@ -103,6 +117,7 @@ export function QuickLogForm({ header, horses, params }) {
         onChange={createChangeHandler('durationMin')}
       />
       <SessionDateField today={today} value={date} onChange={createChangeHandler('date')} />
+      <PlanItemField choice={planItemChoice} />
       <FormNotesAndPhotos control={control} horse={horse} />
       <FormVisibility control={control} />
       <FormCompanions control={control} />

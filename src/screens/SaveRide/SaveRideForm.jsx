@@ -10,6 +10,8 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { useConfirmation } from '../../components/overlays/ConfirmationDialog';
 import { useToast } from '../../components/overlays/Toast';
+import { PlanItemField } from '../../components/plan/PlanItemField';
+import { usePlanItemChoice } from '../../components/plan/usePlanItemChoice';
 import { useResumeRide } from '../../components/ride/useResumeRide';
 import { RoundIconButton } from '../../components/RoundIconButton';
 import { Screen } from '../../components/Screen';
@@ -24,6 +26,7 @@ import {
 import { useHorses } from '../../data/horses/hooks';
 import { useSessionActions } from '../../data/sessions/hooks';
 import { correctSectionLabels } from '../../data/sessions/pendingSessions';
+import { toLocalDate } from '../../i18n/dates';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useUserRuntime } from '../../runtime/contexts';
 import { RideHorseField } from './RideHorseField';
@@ -40,8 +43,8 @@ export function SaveRideForm({ ride }) {
   const { resumeRide, locationSheet } = useResumeRide();
   const { createSession } = useSessionActions();
   const horsesQuery = useHorses();
-  const [endReason] = useState(() => recorder.store.getState().endReason);
-  const { control, formState, handleSubmit } = useRideDraftForm();
+  const [{ endReason, setup }] = useState(recorder.store.getState);
+  const { control, formState, handleSubmit } = useRideDraftForm(setup);
   const { field: horseField } = useController({ control, name: 'horseId' });
   const { field: correctionsField } = useController({ control, name: 'sectionCorrections' });
   const corrections = correctionsField.value;
@@ -52,9 +55,17 @@ export function SaveRideForm({ ride }) {
 
   const horses = horsesQuery.data ?? [];
   const horse = horses.find(({ id }) => id === horseField.value) ?? horses[0];
+  const planItemChoice = usePlanItemChoice({
+    horseId: horse?.id,
+    date: toLocalDate(ride.startedAt),
+    type: 'ride',
+    planItemId: setup.planItemId,
+    planWeekStart: setup.planWeekStart,
+  });
 
   const handleSave = handleSubmit(async ({ notes, photos, companions, visibility }) => {
-    const { setup } = recorder.store.getState();
+    // The program runner may store its last run after this form has opened.
+    const { classProgramId, programRuns } = recorder.store.getState().setup;
     await createSession({
       ...ride,
       type: 'ride',
@@ -65,8 +76,9 @@ export function SaveRideForm({ ride }) {
       photos,
       companions,
       visibility,
-      classProgramId: setup.classProgramId ?? null,
-      programRuns: setup.programRuns ?? [],
+      classProgramId: classProgramId ?? null,
+      programRuns: programRuns ?? [],
+      ...planItemChoice.sessionFields,
     });
     // The outbox holds the ride from here on. A journal that stays behind has the same id.
     await recorder.clear().catch(console.warn);
@@ -143,6 +155,7 @@ export function SaveRideForm({ ride }) {
           value={horse?.id}
           onChange={horseField.onChange}
         />
+        <PlanItemField choice={planItemChoice} />
         <FormNotesAndPhotos control={control} horse={horse} />
         <FormCompanions control={control} />
         <FormVisibility control={control} />

@@ -5,18 +5,17 @@ import { useSessionDefaults } from '../../data/sessions/hooks';
 import { useUserRuntime } from '../../runtime/contexts';
 
 /** A form that writes each change to the recorder's journal, so leaving or a kill loses nothing. */
-export function useRideDraftForm() {
+export function useRideDraftForm(setup) {
   const { recorder } = useUserRuntime();
   const defaults = useSessionDefaults();
-  const { setup } = recorder.store.getState();
   const form = useForm({
     defaultValues: {
-      horseId: setup?.horseId ?? defaults.horseId,
-      visibility: setup?.visibility ?? defaults.visibility,
-      companions: setup?.companions ?? [],
-      notes: setup?.notes ?? '',
-      photos: setup?.photos ?? [],
-      sectionCorrections: setup?.sectionCorrections ?? [],
+      horseId: setup.horseId ?? defaults.horseId,
+      visibility: setup.visibility ?? defaults.visibility,
+      companions: setup.companions ?? [],
+      notes: setup.notes ?? '',
+      photos: setup.photos ?? [],
+      sectionCorrections: setup.sectionCorrections ?? [],
     },
   });
   const { watch } = form;

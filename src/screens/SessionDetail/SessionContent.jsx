@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
+import { ProgramReview } from '../../components/programs/ProgramReview';
 import { Screen } from '../../components/Screen';
 import { RideSectionList } from '../../components/sessions/RideSectionList';
 import { SyncStatusBanner } from '../../components/sync/SyncStatusBanner';
@@ -69,6 +70,7 @@ export function SessionContent({ query }) {
         ) : null}
         <SessionNotesCard session={session} isAuthor={isAuthor} />
         <PhotoGrid photos={session.photos} />
+        <ProgramReview session={session} />
         {hasRoute ? (
           <SpeedCard session={session} trackQuery={trackQuery} pointLists={trackPointLists} />
         ) : null}
