@@ -87,3 +87,25 @@ test('photo grid and viewer', async ({ phone, captureScreen }) => {
   await phone.getByRole('img', phone.t('photos.photoLabel', { number: 3, total: 5 })).waitFor();
   await captureScreen('photos-viewer');
 });
+
+test('photo that cannot be loaded', async ({ phone, captureScreen }) => {
+  const account = await launchWithHorses(phone);
+  await logSession(phone, { photoCount: 1 });
+  await openSyncQueue(phone, 'sync.allSent.title');
+  const { items } = await account.api.get(`/users/${account.id}/sessions`);
+  await phone.failRequests('/media/**');
+  await phone.launch(account);
+  await phone.openLink(`sessions/${items[0].id}`);
+  await phone.pressButton(phone.t('photos.openPhoto', { number: 1, total: 1 }));
+  await phone.getByText(phone.t('photos.loadFailure.title')).waitFor();
+  await captureScreen('photos-viewer-failure');
+});
+
+test('horse photo', async ({ phone, captureScreen }) => {
+  await launchWithHorses(phone);
+  await phone.openTab('Horses');
+  await phone.pressButton(phone.t('horses.addHorse'));
+  await pickPhotos(phone, 1, 'photos.addPhoto');
+  await phone.pressButton(phone.t('photos.changePhoto'));
+  await captureScreen('photos-single');
+});

@@ -76,6 +76,15 @@ export async function openEntryStore({ fileStorage, userId, kinds }) {
     }
   }
 
+  async function cancelUploads(cancelledIds) {
+    const isCancelled = photoId => cancelledIds.includes(photoId);
+    for (const entry of store.getState().filter(({ photoIds }) => photoIds.some(isCancelled))) {
+      await (kinds[entry.kind].isUpload
+        ? replaceEntries([entry])
+        : updateEntry(entry.id, { photoIds: entry.photoIds.filter(id => !isCancelled(id)) }));
+    }
+  }
+
   async function discardEntry(entryId) {
     const { kind, recordId } = findEntry(entryId) ?? {};
     const isDiscarded = entry =>
@@ -90,6 +99,7 @@ export async function openEntryStore({ fileStorage, userId, kinds }) {
     addUploadJob: serializeChange(addUploadJob),
     updateEntry: serializeChange(updateEntry),
     completeEntry: serializeChange(completeEntry),
+    cancelUploads: serializeChange(cancelUploads),
     discardEntry: serializeChange(discardEntry),
     waitForChanges: () => lastChange,
   };

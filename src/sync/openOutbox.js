@@ -21,8 +21,13 @@ export async function openOutbox({ services, userId, api, queryClient, photoStor
 
   async function confirmEntry(entry, result) {
     const { updateCache, invalidatedKeys = [] } = kinds[entry.kind];
-    // The cache takes over before the entry leaves, so a screen never shows neither.
-    await updateCache?.(queryClient, entry.payload, result);
+    try {
+      // The cache gets the change before the entry is removed, so screens always have one of them.
+      await updateCache?.(queryClient, entry.payload, result);
+    } catch (error) {
+      // The refetch below repairs the cache, and the record's later entries must not be blocked.
+      console.error(`updateCache failed for kind ${entry.kind}`, error);
+    }
     await entryStore.completeEntry(entry.id);
     invalidatedKeys.forEach(queryKey => queryClient.invalidateQueries({ queryKey }));
   }
@@ -81,6 +86,8 @@ export async function openOutbox({ services, userId, api, queryClient, photoStor
     enqueue: entryStore.addEntry,
     /** Stores an upload job, `{kind, photoId}`, for a photo that the server has attached. */
     enqueueUpload: entryStore.addUploadJob,
+    /** Stops unsent photos from being uploaded, by their ids. */
+    cancelUploads: entryStore.cancelUploads,
     /** Sends the pending entries without waiting for their backoff. */
     sendNow,
     /** Makes a rejected entry pending again, with its own or a corrected `payload`. */

@@ -9,6 +9,7 @@ import { acceptSession, createSyncHarness } from '../../test/sync/createSyncHarn
 const FIRST_RIDE = buildSessionInput({ id: 'ride-1' });
 const SECOND_RIDE = buildSessionInput({ id: 'ride-2' });
 const FIRST_SESSION = buildSession({ id: 'ride-1' });
+const ENDED_RIDE = { status: 'ended', rideId: 'ride-1' };
 
 const stallRequest = () => new Promise(() => {});
 const failFirstRide = reply => ({
@@ -144,6 +145,13 @@ describe('storage', () => {
     expect(describeEntries(app)).toEqual(['createSession ride-1 pending']);
   });
 
+  test('clears a restored ride that is already in the outbox', async () => {
+    const app = await createSyncHarness({ isOnline: false });
+    await app.createSession(FIRST_RIDE);
+    const restartedApp = await app.restartApp({ recorderState: ENDED_RIDE });
+    expect(restartedApp.recorder.store.getState().status).toBe('idle');
+  });
+
   test('sends an entry only under the account that saved it', async () => {
     const app = await createSyncHarness({ isOnline: false });
     await app.createSession(FIRST_RIDE);
@@ -202,6 +210,24 @@ describe('photos', () => {
     expect(describeEntries(app)).toEqual([`uploadSessionPhoto ${photo.id} pending`]);
   });
 
+  test('does not upload a photo that was removed while offline', async () => {
+    const app = await createSyncHarness({
+      handlers: { 'PATCH /sessions/ride-1': FIRST_SESSION, 'POST /media': stallRequest },
+      isOnline: false,
+    });
+    const photo = await saveRideWithPhoto(app);
+    await app.updateSession({ ...FIRST_SESSION, photos: [photo] }, { photos: [] });
+    await app.reconnect();
+    expect(app.getEntries()).toEqual([]);
+  });
+
+  test('cancels the upload job of a removed photo', async () => {
+    const app = await createSyncHarness({ handlers: { 'POST /media': stallRequest } });
+    const photo = await saveRideWithPhoto(app);
+    await app.updateSession({ ...FIRST_SESSION, photos: [photo] }, { photos: [] });
+    expect(describeEntries(app)).toEqual(['updateSession ride-1 pending']);
+  });
+
   test('cancels the uploads of a deleted session', async () => {
     const app = await createSyncHarness({ handlers: { 'POST /media': stallRequest } });
     await saveRideWithPhoto(app);
@@ -229,7 +255,7 @@ describe('photos', () => {
   test('keeps every file while a ride is unsaved', async () => {
     const app = await createSyncHarness();
     const photo = await app.photoStore.importPhoto(PICKED_IMAGE);
-    const restartedApp = await app.restartApp({ recorderStatus: 'ended' });
+    const restartedApp = await app.restartApp({ recorderState: ENDED_RIDE });
     expect(restartedApp.photoStore.hasPhoto(photo.id)).toBe(true);
   });
 });

@@ -6,6 +6,7 @@ import { createFakeNetworkStatus } from '../../dev/fakes/network';
 import { createApiClient } from '../../src/data/createApiClient';
 import { queryKeys } from '../../src/data/queryKeys';
 import { openSync } from '../../src/data/sync/openSync';
+import { IDLE_STATE } from '../../src/recording/recorderState';
 import { createFakeApi } from '../createFakeApi';
 import { buildSignedPhoto } from '../factories/photos';
 import { buildSession } from '../factories/sessions';
@@ -19,7 +20,7 @@ export async function createSyncHarness({
   isOnline = true,
   userId = USER_ID,
   me = buildMe(),
-  recorderStatus = 'idle',
+  recorderState = IDLE_STATE,
   ...overrides
 } = {}) {
   const fakeApi = createFakeApi({
@@ -39,7 +40,8 @@ export async function createSyncHarness({
   });
   queryClient.setQueryData(queryKeys.me, me);
   const core = { services, userId, queryClient, api: createApiClient({ services }) };
-  const recorder = { store: createStore(() => ({ status: recorderStatus })) };
+  const recorderStore = createStore(() => recorderState);
+  const recorder = { store: recorderStore, clear: async () => recorderStore.setState(IDLE_STATE) };
   const sync = await openSync({ ...core, recorder });
   const { fileStorage, keyValueStorage } = services;
 
@@ -48,6 +50,7 @@ export async function createSyncHarness({
     ...sync,
     ...sync.sessionActions,
     fakeApi,
+    recorder,
     userRuntime: { ...core, sync },
     getEntries: sync.outbox.store.getState,
     getWriteRoutes: () =>

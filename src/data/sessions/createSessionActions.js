@@ -58,10 +58,13 @@ export function createSessionActions({ outbox, photoStore, sessionDefaults }) {
     },
 
     /** Changes those of `notes`, `photos` and `companions` that are given. */
-    updateSession(session, { notes, photos, companions }) {
+    async updateSession(session, { notes, photos, companions }) {
       const photoIds = photos && mergePhotoIds(session, photos);
       const body = { notes, photoIds, companionIds: getIds(companions) };
-      return enqueueChange('updateSession', session, { body, companions, photos });
+      await enqueueChange('updateSession', session, { body, companions, photos });
+      if (photoIds) {
+        await outbox.cancelUploads(getIds(session.photos).filter(id => !photoIds.includes(id)));
+      }
     },
 
     changeVisibility: (session, visibility) =>

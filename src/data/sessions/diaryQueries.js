@@ -1,5 +1,6 @@
-import { hashKey, InfiniteQueryObserver } from '@tanstack/react-query';
+import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
 
+import { listHorses } from '../horses/endpoints';
 import { PERSISTED_QUERY_OPTIONS } from '../queryCache';
 import { buildPagedQueryOptions } from '../queryHooks';
 import { queryKeys } from '../queryKeys';
@@ -30,12 +31,11 @@ export function buildUserDiaryQuery({ userId }, riderId, filters = {}) {
 }
 
 /**
- * Keeps the user's diary and their horses' diaries fetched, so they are there offline without
+ * Keeps the user's diary, horses and horses' diaries fetched, so they are there offline without
  * having been opened. Returns the function that stops it.
  */
 export function startDiaryPrefetch(core) {
   const { api, queryClient, userId } = core;
-  const ownHorsesHash = hashKey(queryKeys.ownHorses);
   const subscriptionsByHorseId = new Map();
 
   function observeDiary(options) {
@@ -43,11 +43,14 @@ export function startDiaryPrefetch(core) {
     return observer.subscribe(() => {});
   }
 
-  function observeHorseDiaries(horseIds) {
+  function observeHorseDiaries() {
+    const horseIds = getOwnHorseIds(queryClient);
     for (const [horseId, unsubscribe] of subscriptionsByHorseId) {
       if (!horseIds.includes(horseId)) {
         unsubscribe();
         subscriptionsByHorseId.delete(horseId);
+        const queryKey = queryKeys.horseSessions(horseId, {});
+        queryClient.removeQueries({ queryKey, type: 'inactive' });
       }
     }
     for (const horseId of horseIds.filter(id => !subscriptionsByHorseId.has(id))) {
@@ -55,18 +58,18 @@ export function startDiaryPrefetch(core) {
     }
   }
 
+  const horsesObserver = new QueryObserver(queryClient, {
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: queryKeys.ownHorses,
+    queryFn: () => listHorses(api),
+  });
   const subscriptions = [
     observeDiary(buildUserDiaryQuery(core, userId)),
-    queryClient.getQueryCache().subscribe(({ type, query }) => {
-      if (type === 'updated' && query.queryHash === ownHorsesHash) {
-        observeHorseDiaries(getOwnHorseIds(queryClient));
-      }
-    }),
+    horsesObserver.subscribe(observeHorseDiaries),
   ];
-  observeHorseDiaries(getOwnHorseIds(queryClient));
+  observeHorseDiaries();
 
   return function stopDiaryPrefetch() {
-    subscriptions.forEach(unsubscribe => unsubscribe());
-    observeHorseDiaries([]);
+    [...subscriptions, ...subscriptionsByHorseId.values()].forEach(unsubscribe => unsubscribe());
   };
 }

@@ -5,6 +5,15 @@ import { startDiaryPrefetch } from '../sessions/diaryQueries';
 import { openSessionDefaults } from '../sessions/openSessionDefaults';
 import { outboxKinds } from './outboxKinds';
 
+/** A kill between saving a ride and clearing its journal must not offer the ride again. */
+async function clearSavedRide({ outbox, recorder }) {
+  const { rideId } = recorder.store.getState();
+  const isRideEntry = entry => entry.kind === 'createSession' && entry.recordId === rideId;
+  if (outbox.store.getState().some(isRideEntry)) {
+    await recorder.clear().catch(console.warn);
+  }
+}
+
 /** Runs before any form is open. A ride's draft or an unreadable entry may refer to any photo. */
 async function removeUnusedPhotos({ outbox, photoStore, recorder }) {
   const entries = outbox.store.getState();
@@ -20,6 +29,7 @@ export async function openSync({ recorder, ...core }) {
   const photoStore = await openPhotoStore(core);
   const sessionDefaults = await openSessionDefaults(core);
   const outbox = await openOutbox({ ...core, photoStore, kinds: outboxKinds });
+  await clearSavedRide({ outbox, recorder });
   await removeUnusedPhotos({ outbox, photoStore, recorder });
   const stopDiaryPrefetch = startDiaryPrefetch(core);
 
