@@ -18,12 +18,16 @@ const TICK_ENTRY = {
 };
 
 let queryClient;
+let reminders;
 
 beforeEach(() => {
   queryClient = createQueryClient();
 });
 
-afterEach(() => queryClient.clear());
+afterEach(async () => {
+  await reminders.dispose();
+  queryClient.clear();
+});
 
 const waitUntilFetched = () => waitFor(() => expect(queryClient.isFetching()).toBe(0));
 
@@ -39,9 +43,9 @@ async function startReminders(items = [buildReminder()]) {
   const outbox = { store: createStore(() => []) };
   const api = createApiClient({ services });
   const options = { services, api, queryClient, userId: USER_ID, outbox };
-  const reminders = await openReminders(options);
+  reminders = await openReminders(options);
   await waitUntilFetched();
-  return { ...options, options, fakeApi, localNotifications, reminders };
+  return { ...options, options, fakeApi, localNotifications };
 }
 
 test('schedules each reminder as a local notification with its link', async () => {
@@ -100,7 +104,7 @@ test('a reminder that has fired is not scheduled again in a later time zone', as
 });
 
 test('dispose cancels the scheduled reminders', async () => {
-  const { localNotifications, reminders } = await startReminders();
+  const { localNotifications } = await startReminders();
 
   await reminders.dispose();
 
@@ -114,10 +118,10 @@ test('does not request the permission before there is a reminder', async () => {
 });
 
 test('requests the permission once across restarts', async () => {
-  const { localNotifications, options, reminders } = await startReminders();
+  const { localNotifications, options } = await startReminders();
 
   await reminders.dispose();
-  await openReminders(options);
+  reminders = await openReminders(options);
 
   expect(localNotifications.requestPermission).toHaveBeenCalledTimes(1);
 });
