@@ -17,7 +17,7 @@ async function launchWithPlan(phone, items) {
   return account;
 }
 
-/** Opens next week, where no item has a start button and all rows are therefore in view. */
+/** Opens next week, whose rows do not depend on the weekday of the test run. */
 async function openNextWeek(phone) {
   await phone.openTab('Plan');
   await phone.pressButton('Nästa vecka');

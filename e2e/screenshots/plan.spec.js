@@ -72,8 +72,7 @@ test('long names and dragging', async ({ phone, captureScreen }) => {
   await getPlanRow(phone, 'Stretching').waitFor();
   await captureScreen('plan-long-names');
 
-  const restDay = getPlanRow(phone, phone.t('plan.restDay')).first();
-  await dragRow(phone, getPlanRow(phone, 'Stretching'), restDay);
+  await dragRow(phone, getPlanRow(phone, 'Stretching'), getPlanRow(phone, 'Tempoväxlingar'));
   await captureScreen('plan-dragging');
 });
 

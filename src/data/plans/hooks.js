@@ -45,7 +45,7 @@ function buildItemUpdate({ id, day, title, type, durationMin, assigneeId }) {
 }
 
 /** Replaces the items of `week`, from that week on, with those of `{items, template?}`. */
-export function useSetWeekPlan(week) {
+export function useSetWeekPlan(week, { onError } = {}) {
   const { queryClient } = useUserRuntime();
   return useApiMutation({
     request: (api, { items, template = week.template }) =>
@@ -59,6 +59,7 @@ export function useSetWeekPlan(week) {
       queryClient.setQueryData(queryKeys.planCalendar, calendar);
     },
     onError(error) {
+      onError?.(error);
       // The next attempt then builds on the other member's change.
       if (error.code === 'plan_changed') {
         queryClient.invalidateQueries({ queryKey: queryKeys.plans });
@@ -76,4 +77,11 @@ export function useSetItemDone() {
       recordId: id,
       payload: { itemId: id, weekStart, date, title, isDone },
     });
+}
+
+/** The oldest outbox entry of a tick or untick that the server has refused, or undefined. */
+export function useRejectedTick() {
+  return useOutboxEntries().find(
+    ({ kind, status }) => kind === 'setPlanTick' && status === 'rejected',
+  );
 }

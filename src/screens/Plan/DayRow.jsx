@@ -10,7 +10,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles } from '../../theme';
 
 /** Puts `date`, if there is one, in a column to the left of `children`. */
-export function DayRow({ date, dateColor, children }) {
+export function DayRow({ date, dateColor, isRestDay, children }) {
   const styles = useStyles();
   const { formatWithPattern } = useFormatters();
   const weekday = date && formatWithPattern(date, 'ddd');
@@ -19,7 +19,7 @@ export function DayRow({ date, dateColor, children }) {
       <View aria-hidden style={styles.date}>
         {date ? (
           <>
-            <AppText variant="cardNumber" color={dateColor} style={styles.dayOfMonth}>
+            <AppText variant={isRestDay ? 'rowNumber' : 'cardNumber'} color={dateColor}>
               {formatWithPattern(date, 'D')}
             </AppText>
             <AppText variant="label" color={dateColor} maxFontSizeMultiplier={1.15}>
@@ -53,8 +53,7 @@ export function RestDay({ date, onPress }) {
 }
 
 const useStyles = createThemedStyles(({ colors, radii, sizes }) => ({
-  date: { width: 42, alignItems: 'center' },
-  dayOfMonth: { lineHeight: 28 },
+  date: { width: 42, alignItems: 'center', paddingTop: 3 },
   restDay: {
     minHeight: sizes.target,
     flexDirection: 'row',

@@ -11,9 +11,10 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { useToast } from '../../components/overlays/Toast';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
+import { SyncStatusBanner } from '../../components/sync/SyncStatusBanner';
 import fieldLimits from '../../data/fieldLimits.json';
 import { hasPermission } from '../../data/horses/permissions';
-import { usePlanWeek } from '../../data/plans/hooks';
+import { usePlanWeek, useRejectedTick } from '../../data/plans/hooks';
 import { useToday } from '../../hooks/useClockValue';
 import { addDays, countDaysBetween, getWeekStart } from '../../i18n/dates';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -35,13 +36,14 @@ export function HorsePlan({ horse, horsePicker, weekOffset, onWeekOffsetChange }
   const today = useToday();
   const weekStart = addDays(getWeekStart(today), weekOffset * 7);
   const weekQuery = usePlanWeek({ horseId: horse.id, weekStart });
+  const rejectedTick = useRejectedTick();
   const [editedItem, setEditedItem] = useState(null);
   const canManage = hasPermission(horse, 'manage_plan');
   const isEditable = canManage && weekOffset >= 0;
 
   function handleAddItem(day = Math.max(0, countDaysBetween(weekStart, today))) {
     if (weekQuery.data.items.length < MAX_ITEM_COUNT) {
-      setEditedItem({ ...NEW_ITEM_DEFAULTS, id: createUuid(), day });
+      setEditedItem({ ...NEW_ITEM_DEFAULTS, id: createUuid(), horseId: horse.id, day });
     } else {
       showToast(t('plan.weekIsFull', { maxCount: MAX_ITEM_COUNT }), { isError: true });
     }
@@ -90,6 +92,7 @@ export function HorsePlan({ horse, horsePicker, weekOffset, onWeekOffsetChange }
     >
       {horsePicker}
       <OfflineBanner query={weekQuery} />
+      {rejectedTick ? <SyncStatusBanner recordId={rejectedTick.recordId} /> : null}
       {weekOffset === 0 ? null : (
         <Banner
           tone="accent"
@@ -104,7 +107,7 @@ export function HorsePlan({ horse, horsePicker, weekOffset, onWeekOffsetChange }
       <QueryBoundary query={weekQuery} skeleton={<PlanSkeleton />}>
         {renderWeek}
       </QueryBoundary>
-      {editedItem ? (
+      {editedItem?.horseId === horse.id ? (
         <ItemEditorSheet
           week={weekQuery.data}
           item={editedItem}

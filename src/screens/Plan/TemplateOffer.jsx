@@ -15,7 +15,7 @@ export function TemplateOffer({ horse, week, onAddItem }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { showErrorToast } = useToast();
-  const setWeekPlan = useSetWeekPlan(week);
+  const setWeekPlan = useSetWeekPlan(week, { onError: showErrorToast });
   return (
     <>
       <Column gap="sm" style={styles.introduction}>
@@ -33,9 +33,7 @@ export function TemplateOffer({ horse, week, onAddItem }) {
           key={template.id}
           template={template}
           isDisabled={setWeekPlan.isPending}
-          onPress={() =>
-            setWeekPlan.mutate(buildTemplatePlan(template, t), { onError: showErrorToast })
-          }
+          onPress={() => setWeekPlan.mutate(buildTemplatePlan(template, t))}
         />
       ))}
       <Button variant="secondary" label={t('plan.offer.buildOwn')} onPress={onAddItem} />

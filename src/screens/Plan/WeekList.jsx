@@ -5,12 +5,12 @@ import { useToast } from '../../components/overlays/Toast';
 import { PlanItemCard } from '../../components/plan/PlanItemCard';
 import { canStartItem } from '../../components/plan/useStartActions';
 import { useSetWeekPlan } from '../../data/plans/hooks';
-import { addDays } from '../../i18n/dates';
+import { addDays, countDaysBetween } from '../../i18n/dates';
 import { useServices } from '../../runtime/contexts';
 import { useTheme } from '../../theme';
 import { DayRow, RestDay } from './DayRow';
 import { ItemActionSheet } from './ItemActionSheet';
-import { buildWeekRows, moveRow } from './weekRows';
+import { buildWeekRows, DAYS, moveRow } from './weekRows';
 
 // Longer than a slow tap in gloves.
 const DRAG_ACTIVATION_DELAY_MS = 400;
@@ -20,12 +20,15 @@ export function WeekList({ week, today, canTick, isEditable, scrollRef, onAddIte
   const { spacing } = useTheme();
   const { vibration } = useServices();
   const { showErrorToast } = useToast();
-  const setWeekPlan = useSetWeekPlan(week);
+  const setWeekPlan = useSetWeekPlan(week, { onError: handleSaveError });
   const [menuItemId, setMenuItemId] = useState(null);
   const [drag, setDrag] = useState(null);
   // The grid keeps the dropped order, so a refused move remounts it.
   const [failureCount, setFailureCount] = useState(0);
-  const rows = buildWeekRows(setWeekPlan.isPending ? setWeekPlan.variables.items : week.items);
+  const rows = buildWeekRows(
+    setWeekPlan.isPending ? setWeekPlan.variables.items : week.items,
+    isEditable ? countDaysBetween(week.weekStart, today) : DAYS.length,
+  );
   const menuRowIndex = rows.findIndex(row => row.id === menuItemId);
   const canChange = isEditable && !setWeekPlan.isPending;
   const hasActions = item => isEditable || Boolean(item.session) || canStartItem(item, today);
@@ -35,7 +38,7 @@ export function WeekList({ week, today, canTick, isEditable, scrollRef, onAddIte
     setFailureCount(count => count + 1);
   }
 
-  const saveItems = items => setWeekPlan.mutate({ items }, { onError: handleSaveError });
+  const saveItems = items => setWeekPlan.mutate({ items });
 
   function handleDragChange({ key, fromIndex, toIndex = fromIndex }) {
     vibration.playHaptic('selection');
@@ -62,6 +65,7 @@ export function WeekList({ week, today, canTick, isEditable, scrollRef, onAddIte
       <Sortable.Handle mode={item && isEditable ? 'draggable' : 'non-draggable'}>
         <DayRow
           date={isFirstOfDay || isDragged ? date : null}
+          isRestDay={!item}
           dateColor={isDragged ? 'accentText' : restingColor}
         >
           {item ? (

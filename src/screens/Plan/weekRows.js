@@ -1,11 +1,11 @@
 /** Day indexes from Monday to Sunday. */
 export const DAYS = [0, 1, 2, 3, 4, 5, 6];
 
-/** Returns the rows of the week's list: one per item, and one without `item` per rest day. */
-export function buildWeekRows(items) {
+/** Returns one row per item, and one without `item` per rest day from `firstOpenDay` on. */
+export function buildWeekRows(items, firstOpenDay) {
   return DAYS.flatMap(day => {
     const dayItems = items.filter(item => item.day === day);
-    return dayItems.length > 0
+    return dayItems.length > 0 || day < firstOpenDay
       ? dayItems.map((item, index) => ({ id: item.id, day, isFirstOfDay: index === 0, item }))
       : [{ id: `rest-${day}`, day, isFirstOfDay: true }];
   });
