@@ -1,8 +1,10 @@
 """Every worker runs every job, so a job must be idempotent and safe to run concurrently."""
 
 from hovtakt.notifications.jobs import delete_expired_notifications
+from hovtakt.reminders.jobs import send_due_reminders
 from hovtakt.scheduler import ScheduledJob
 
 JOBS = [
     ScheduledJob(delete_expired_notifications, crontab="20 2 * * *"),
+    ScheduledJob(send_due_reminders, crontab="* * * * *"),
 ]
