@@ -1,5 +1,7 @@
 import { createAccount, signInToDemoAccount } from '../support/accounts';
 import { test } from '../support/fixtures';
+import { createHorse } from '../support/horses';
+import { createWeekPlan } from '../support/plan';
 import {
   launchWithHorse,
   rideLegs,
@@ -24,6 +26,22 @@ test('set-up', async ({ phone, captureScreen }) => {
 
   await phone.chooseOption(phone.t('record.setup.modes.program'));
   await captureScreen('record-setup-program');
+
+  await phone.getByText(phone.t('record.setup.visibility')).click();
+  await captureScreen('record-setup-visibility');
+});
+
+test('set-up of a planned ride, offline', async ({ phone, captureScreen }) => {
+  const account = await createAccount({ language: phone.language });
+  const horse = await createHorse(account);
+  const [{ items, weekStart }] = (await createWeekPlan(account, horse)).weekPlans;
+  await phone.launch(account);
+  await phone.openLink(
+    `record?horseId=${horse.id}&planItemId=${items[0].id}&planWeekStart=${weekStart}`,
+  );
+  await phone.getByText('Töltpass · 40 min').waitFor();
+  await phone.setOnline(false);
+  await captureScreen('record-setup-planned');
 });
 
 test('set-up without a horse', async ({ phone, captureScreen }) => {
@@ -112,6 +130,6 @@ test('recording with problems and a long name', async ({ phone, captureScreen })
     window.preview.services.fileStorage.appendText = () => Promise.reject(new Error('ENOSPC'));
   });
   await rideLegs(phone, [{ durationS: 5 }]);
-  await phone.getByText(phone.t('record.warnings.storage')).waitFor();
+  await phone.getByText(phone.t('record.notices.storage')).waitFor();
   await captureScreen('record-ride-storage-error');
 });

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { MinimizeRideButton } from '../../components/ride/MinimizeRideButton';
 import { RideControls } from '../../components/ride/RideControls';
-import { RideWarnings } from '../../components/ride/RideWarnings';
+import { RideNotices } from '../../components/ride/RideNotices';
 import { useRecorderState } from '../../components/ride/useRecorderState';
 import { buildOpenTabAction } from '../../navigation/resolveDeepLink';
 import { ProgramRunnerView } from '../ProgramRunner/ProgramRunnerView';
@@ -26,7 +26,7 @@ export function ActiveRideScreen({ navigation }) {
   if (hasProgram) {
     return (
       <ProgramRunnerView
-        notices={<RideWarnings isGpsRequired={false} />}
+        notices={<RideNotices isGpsRequired={false} />}
         controls={<RideControls />}
         headerAction={<MinimizeRideButton />}
       />

@@ -1,30 +1,23 @@
-import watchIcon from '@iconify-icons/mdi/watch-variant';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Banner } from '../../components/Banner';
 import { MinimizeRideButton } from '../../components/ride/MinimizeRideButton';
 import { RideControls } from '../../components/ride/RideControls';
 import { RideMap } from '../../components/ride/RideMap';
-import { RideWarnings } from '../../components/ride/RideWarnings';
-import { useRecorderState } from '../../components/ride/useRecorderState';
+import { RideNotices } from '../../components/ride/RideNotices';
 import { Screen } from '../../components/Screen';
 import { Column, Row } from '../../components/Stack';
 import { useIsCompact } from '../../hooks/useIsCompact';
-import { getRideStage } from '../../recording/recorderState';
 import { createThemedStyles, useTheme } from '../../theme';
 import { GpsPill } from './GpsPill';
 import { RideReadout } from './RideReadout';
 
 /** The map under a row of pills and a column of banners, and the panel with numbers and controls. */
 export function FreeRideView() {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { radii, sizes, spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompact();
-  const isWaiting = useRecorderState(state => getRideStage(state) === 'waiting');
   const mapPadding = {
     top: insets.top + sizes.target + spacing.xxxl,
     bottom: radii.hero + spacing.xxl,
@@ -41,10 +34,7 @@ export function FreeRideView() {
             <MinimizeRideButton />
             <GpsPill />
           </Row>
-          <RideWarnings />
-          {isWaiting ? (
-            <Banner tone="accent" icon={watchIcon} message={t('record.waitingHint')} />
-          ) : null}
+          <RideNotices />
         </Column>
       </View>
       <Column

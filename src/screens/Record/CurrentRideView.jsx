@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { RideWarnings } from '../../components/ride/RideWarnings';
+import { RideNotices } from '../../components/ride/RideNotices';
 import { useRecorderState } from '../../components/ride/useRecorderState';
 import { useResumeRide } from '../../components/ride/useResumeRide';
 import { useRideHorseName } from '../../components/ride/useRideHorseName';
@@ -72,7 +72,7 @@ export function CurrentRideView() {
       {/* This screen lies under the recording screen, where a second map would redraw unseen. */}
       {isFocused ? (
         <>
-          <RideWarnings />
+          <RideNotices />
           {isEnded ? (
             <Banner tone="accent" message={t(`record.unsaved.reasons.${endReason}`)} />
           ) : null}

@@ -75,6 +75,6 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.surface,
   },
   emptyCard: { justifyContent: 'center', padding: spacing.lg },
-  route: { flexGrow: 1, minHeight: 130 },
+  route: { flexGrow: 1, minHeight: 110 },
   caption: { paddingHorizontal: spacing.xxl, paddingVertical: spacing.md },
 }));

@@ -6,17 +6,17 @@ import { useUserRuntime } from '../../runtime/contexts';
 import { CurrentRideView } from './CurrentRideView';
 import { RideSetupView } from './RideSetupView';
 
-/** The params `horseId`, `planItemId`, `planWeekStart` and `mode` preset the next ride. */
+/** The params `horseId`, `planItemId` and `planWeekStart` preset the next ride. */
 export function RecordScreen({ navigation, route: { params } }) {
   const { recorder, rideDraft } = useUserRuntime();
   const hasRide = useRecorderState(state => state.status !== 'idle');
 
   useEffect(() => {
     if (params?.horseId) {
-      const { horseId, planItemId, planWeekStart, mode } = params;
+      const { horseId, planItemId, planWeekStart } = params;
       const planItem =
         planItemId && planWeekStart ? { id: planItemId, weekStart: planWeekStart, horseId } : null;
-      rideDraft.updateChoices({ horseId, planItem, mode: mode === 'program' ? mode : 'free' });
+      rideDraft.updateChoices({ horseId, planItem });
       // A tab keeps its params, and these apply to one ride only.
       navigation.replaceParams({});
     }

@@ -3,12 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { createFakeGeolocation } from '../../../dev/fakes/geolocation';
 import { createFakeFileStorage } from '../../../dev/fakes/storage';
 import { buildHorse, HORSE_ID } from '../../../test/factories/horses';
-import { USER_ID } from '../../../test/factories/users';
+import { buildPlanCalendar, PLAN_ITEM_ID } from '../../../test/factories/plan';
+import { buildUser, USER_ID } from '../../../test/factories/users';
 import { createRecorderHarness } from '../../../test/recording/createRecorderHarness';
 import { renderRideApp } from '../../../test/recording/renderRideApp';
 
 const SECOND_HORSE_ID = '33333333-3333-4333-8333-333333333333';
-const PLAN_ITEM_ID = '44444444-4444-4444-8444-444444444444';
 const PLANNED_RIDE_PATH = `record?horseId=${SECOND_HORSE_ID}&planItemId=${PLAN_ITEM_ID}&planWeekStart=2027-01-11`;
 const horses = [buildHorse(), buildHorse({ id: SECOND_HORSE_ID, name: 'Glói' })];
 
@@ -42,7 +42,9 @@ test('does not ask for location before Start', async () => {
 test('starts a ride with the selected horse and visibility', async () => {
   const { user, pressButton, getRideState } = await renderRideApp({ horses });
   await user.press(await screen.findByRole('radio', { name: 'Glói' }));
+  await pressButton(/Synlighet/);
   await user.press(screen.getByRole('radio', { name: 'Privat' }));
+  await pressButton('Klar');
 
   await pressButton('Starta');
 
@@ -59,6 +61,30 @@ test('presets the horse and the plan item from the params', async () => {
     planItemId: PLAN_ITEM_ID,
     planWeekStart: '2027-01-11',
   });
+});
+
+test('names the plan item', async () => {
+  await renderRideApp({
+    path: `record?horseId=${HORSE_ID}&planItemId=${PLAN_ITEM_ID}&planWeekStart=2027-01-11`,
+    handlers: { 'GET /plans': buildPlanCalendar() },
+  });
+
+  expect(await screen.findByText('Töltpass · 40 min')).toBeOnTheScreen();
+});
+
+test('starts with a companion found by search', async () => {
+  const companion = buildUser({ id: 'user-2', displayName: 'Maja Lind' });
+  const { user, pressButton, getRideState } = await renderRideApp({
+    handlers: { 'GET /users': { items: [companion], nextCursor: null } },
+  });
+  await pressButton(/Ridsällskap/);
+  await user.paste(screen.getByRole('searchbox'), 'Maja');
+  await user.press(await screen.findByRole('checkbox', { name: /Maja Lind/ }));
+  await pressButton('Klar');
+
+  await pressButton('Starta');
+
+  expect(getRideState().setup.companions).toEqual([companion]);
 });
 
 test('starts without a plan item that the rider removed', async () => {

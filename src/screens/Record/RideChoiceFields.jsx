@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { HorsePicker } from '../../components/horses/HorsePicker';
 import { ProgramRow } from '../../components/programs/ProgramRow';
-import { CompanionsField } from '../../components/riders/CompanionsField';
 import { SegmentedPicker } from '../../components/SegmentedPicker';
-import { VisibilityPicker } from '../../components/sessions/VisibilityPicker';
+import { CompanionsRow } from './CompanionsRow';
+import { VisibilityRow } from './VisibilityRow';
 
 const MODES = ['free', 'program'];
 
@@ -25,19 +25,17 @@ export function RideChoiceFields({ horses, choices, onChange }) {
         value={choices.mode}
         onChange={mode => onChange({ mode })}
       />
-      {choices.mode === 'program' ? (
-        <Card padding="rows">
-          <ProgramRow />
-        </Card>
-      ) : null}
-      <CompanionsField
-        value={choices.companions}
-        onChange={companions => onChange({ companions })}
-      />
-      <VisibilityPicker
-        value={choices.visibility}
-        onChange={visibility => onChange({ visibility })}
-      />
+      <Card padding="rows">
+        {choices.mode === 'program' ? <ProgramRow /> : null}
+        <CompanionsRow
+          value={choices.companions}
+          onChange={companions => onChange({ companions })}
+        />
+        <VisibilityRow
+          value={choices.visibility}
+          onChange={visibility => onChange({ visibility })}
+        />
+      </Card>
     </>
   );
 }

@@ -83,7 +83,7 @@ export function RideSetupView() {
   );
   return (
     <Screen header={header} footer={horseId ? <StartControls onQuickLog={openQuickLog} /> : null}>
-      {hasStorageError ? <Banner tone="danger" message={t('record.warnings.unreadable')} /> : null}
+      {hasStorageError ? <Banner tone="danger" message={t('record.notices.unreadable')} /> : null}
       <QueryBoundary query={horsesQuery} skeleton={<SetupSkeleton />}>
         {renderSetup}
       </QueryBoundary>
