@@ -13,20 +13,26 @@ import { AppText } from '../AppText';
 import { Landscape } from '../Landscape';
 import { Photo } from '../Photo';
 
-/** Keeps the status bar and the name readable on a photo of snow. */
-function PhotoShade() {
+const STATUS_BAR_OPACITIES = [0.55, 0];
+const CAPTION_OPACITIES = [0, 0.55, 0.75, 0.9, 1];
+
+/** Fills the parent with `opacities` from top to bottom, so white text is readable on snow. */
+function Shade({ opacities, style }) {
   const { pictureShade } = useTheme().colors;
   const gradientId = useId();
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
+    <View aria-hidden style={[StyleSheet.absoluteFill, style]}>
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={pictureShade} stopOpacity={0.45} />
-            <Stop offset="0.25" stopColor={pictureShade} stopOpacity={0} />
-            <Stop offset="0.45" stopColor={pictureShade} stopOpacity={0} />
-            <Stop offset="0.75" stopColor={pictureShade} stopOpacity={0.62} />
-            <Stop offset="1" stopColor={pictureShade} stopOpacity={0.92} />
+            {opacities.map((opacity, index) => (
+              <Stop
+                key={index}
+                offset={index / (opacities.length - 1)}
+                stopColor={pictureShade}
+                stopOpacity={opacity}
+              />
+            ))}
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
@@ -37,17 +43,17 @@ function PhotoShade() {
 
 /** Fills the parent with `photo`, over the landscape that belongs to `horseId`. */
 export function HorsePicture({ horseId, photo }) {
-  const { colors } = useTheme();
+  const palette = selectById(HORSE_PALETTES, horseId);
   return (
     <>
-      <Landscape palette={selectById(HORSE_PALETTES, horseId)} groundColor={colors.pictureShade} />
+      <Landscape palette={palette} groundColor={palette.hills.at(-1)} />
       {photo ? <Photo photo={photo} style={StyleSheet.absoluteFill} /> : null}
     </>
   );
 }
 
-/** The horse's picture with its name, sex, age and registry ID. `children` go above the name. */
-export function HorseCover({ horse, nameRole, style, children, ...props }) {
+/** The horse's picture with its name, sex, age and registry ID. `children` lie on the picture. */
+export function HorseCover({ horse, nameRole, style, captionStyle, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isCompact = useIsCompact();
@@ -58,21 +64,24 @@ export function HorseCover({ horse, nameRole, style, children, ...props }) {
     horse.registryId,
   ];
   return (
-    <View style={[styles.cover, style]} {...props}>
+    <View style={[styles.cover, style]}>
       <HorsePicture horseId={horse.id} photo={horse.photo} />
-      {horse.photo ? <PhotoShade /> : null}
+      {horse.photo ? <Shade opacities={STATUS_BAR_OPACITIES} style={styles.topShade} /> : null}
       {children}
-      <AppText
-        role={nameRole}
-        variant={isCompact ? 'heading' : 'title'}
-        color="onFill"
-        numberOfLines={3}
-      >
-        {horse.name}
-      </AppText>
-      <AppText variant="secondary" color="onFillSecondary">
-        {facts.filter(Boolean).join(' · ')}
-      </AppText>
+      <View style={[styles.caption, captionStyle]}>
+        <Shade opacities={CAPTION_OPACITIES} />
+        <AppText
+          role={nameRole}
+          variant={isCompact ? 'heading' : 'title'}
+          color="onFill"
+          numberOfLines={3}
+        >
+          {horse.name}
+        </AppText>
+        <AppText variant="secondary" color="onFillSecondary">
+          {facts.filter(Boolean).join(' · ')}
+        </AppText>
+      </View>
     </View>
   );
 }
@@ -80,9 +89,9 @@ export function HorseCover({ horse, nameRole, style, children, ...props }) {
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   cover: {
     justifyContent: 'flex-end',
-    gap: 2,
-    padding: spacing.lg,
     overflow: 'hidden',
     backgroundColor: colors.pictureShade,
   },
+  topShade: { bottom: '70%' },
+  caption: { gap: 2, padding: spacing.lg, paddingTop: spacing.xxxl },
 }));

@@ -15,6 +15,7 @@ import { useHorse, useHorseMembers } from '../../data/horses/hooks';
 import { hasPermission } from '../../data/horses/permissions';
 import { useUserRuntime } from '../../runtime/contexts';
 import { MemberSheet } from './MemberSheet';
+import { RoleLegend } from './RoleRow';
 
 function HorseMembers({ horse }) {
   const { t } = useTranslation();
@@ -49,6 +50,7 @@ function HorseMembers({ horse }) {
         query={membersQuery}
         gap="sm"
         header={<AppText color="secondaryText">{t('horses.members.introduction')}</AppText>}
+        ListFooterComponent={RoleLegend}
         keyExtractor={member => member.user.id}
         renderItem={({ item }) => (
           <Card padding="rows">

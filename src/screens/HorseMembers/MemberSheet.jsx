@@ -1,7 +1,5 @@
 import selectedIcon from '@iconify-icons/mdi/check-circle';
 import unselectedIcon from '@iconify-icons/mdi/circle-outline';
-import riderIcon from '@iconify-icons/mdi/horse-human';
-import coownerIcon from '@iconify-icons/mdi/key-outline';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,12 +7,12 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FormError } from '../../components/forms/FormError';
 import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { useConfirmation } from '../../components/overlays/ConfirmationDialog';
 import { useRemoveHorseMember, useSetHorseMember } from '../../data/horses/hooks';
+import { RoleRow } from './RoleRow';
 
-const ROLE_ICONS = { rider: riderIcon, coowner: coownerIcon };
+const ASSIGNABLE_ROLES = ['rider', 'coowner'];
 
 /** Changes or removes `member`, or adds them when their `role` is null. */
 export function MemberSheet({ horseId, member, onClose }) {
@@ -55,14 +53,12 @@ export function MemberSheet({ horseId, member, onClose }) {
       }
     >
       <Card padding="rows" role="radiogroup" aria-label={t('horses.members.chooseRole')}>
-        {Object.entries(ROLE_ICONS).map(([role, icon]) => (
-          <ListRow
+        {ASSIGNABLE_ROLES.map(role => (
+          <RoleRow
             key={role}
             role="radio"
             aria-checked={role === selectedRole}
-            icon={icon}
-            title={t(`horses.roles.${role}`)}
-            subtitle={t(`horses.roleDescriptions.${role}`)}
+            horseRole={role}
             trailing={
               <Icon
                 icon={role === selectedRole ? selectedIcon : unselectedIcon}

@@ -26,7 +26,10 @@ export function HorseActions({ horse }) {
   const requestConfirmation = useConfirmation();
   const { showErrorToast } = useToast();
   const [openSheet, setOpenSheet] = useState(null);
-  const exitOptions = { onSuccess: () => navigation.isFocused() && navigation.goBack(), onError: showErrorToast };
+  const exitOptions = {
+    onSuccess: () => navigation.isFocused() && navigation.goBack(),
+    onError: showErrorToast,
+  };
   const deleteHorse = useDeleteHorse(horse.id, exitOptions);
   const removeMember = useRemoveHorseMember(horse.id, exitOptions);
   const canEdit = hasPermission(horse, 'edit');

@@ -27,7 +27,7 @@ const TABS = [
   { name: 'merits', Content: MeritsTab },
   { name: 'pedigree', Content: PedigreeTab },
 ];
-const COVER_HEIGHTS = { regular: 244, compact: 190 };
+const COVER_HEIGHTS = { regular: 244, compact: 214 };
 // The top bar and the cover's text together.
 const COLLAPSED_COVER_HEIGHT = 140;
 
@@ -74,6 +74,7 @@ function HorseProfile({ horse, tab, onTabChange }) {
               horse={horse}
               nameRole="heading"
               style={[styles.cover, { minHeight: insets.top + coverHeight }]}
+              captionStyle={styles.caption}
             />
             <ChipPicker
               label={t('horses.tabs.label')}
@@ -113,9 +114,8 @@ export function HorseProfileScreen({ navigation, route: { params } }) {
 const useStyles = createThemedStyles(({ radii, spacing }) => ({
   cover: {
     marginHorizontal: -spacing.lg,
-    paddingHorizontal: spacing.xxl,
-    paddingBottom: spacing.xl,
     borderBottomLeftRadius: radii.hero,
     borderBottomRightRadius: radii.hero,
   },
+  caption: { paddingHorizontal: spacing.xxl, paddingBottom: spacing.xl },
 }));

@@ -8,6 +8,7 @@ import { Card } from '../../components/Card';
 import { MemberRow } from '../../components/horses/MemberRow';
 import { ListRow } from '../../components/ListRow';
 import { LoadingSkeleton, SkeletonBlock } from '../../components/LoadingSkeleton';
+import { TodayPlanSection } from '../../components/plan/TodayPlanSection';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { RoundIconButton } from '../../components/RoundIconButton';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -109,6 +110,7 @@ export function OverviewTab({ horse }) {
     <>
       <ShoeingCard horse={horse} />
       <WeeklyStatistics horse={horse} />
+      <TodayPlanSection horse={horse} />
       <LatestSessions horse={horse} />
       <Members horse={horse} />
     </>

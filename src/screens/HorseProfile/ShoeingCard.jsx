@@ -106,10 +106,8 @@ export function ShoeingCard({ horse }) {
               <ShodTodayButton horse={horse} today={today} />
               <RoundIconButton
                 icon={settingsIcon}
-                variant="overlay"
                 label={t('horses.shoeing.edit')}
                 onPress={openSheet}
-                style={styles.editButton}
               />
             </Row>
           ) : null}
@@ -133,5 +131,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   due: { backgroundColor: colors.warningTint },
   overdue: { backgroundColor: colors.dangerTint },
   mainAction: { flex: 1 },
-  editButton: { borderWidth: 1, borderColor: colors.sectionTitle },
 }));

@@ -78,7 +78,7 @@ export function WeeklyStatisticsCard({ weeks }) {
 }
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  measures: { marginHorizontal: -spacing.sm, marginTop: -spacing.xs },
+  measures: { gap: spacing.xs, marginHorizontal: -spacing.sm, marginTop: -spacing.xs },
   measure: { flexGrow: 1, padding: spacing.sm, paddingBottom: spacing.xs, borderRadius: radii.sm },
   selectedMeasure: { backgroundColor: colors.accentTint },
 }));
