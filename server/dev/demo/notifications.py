@@ -8,6 +8,7 @@ from hovtakt.horses.notifications import send_role_notification
 from hovtakt.notifications.kinds import NotificationCategory, NotificationKind, NotificationText
 from hovtakt.notifications.queries import mark_read_until
 from hovtakt.notifications.sending import send_notification
+from hovtakt.reminders.notifications import SHOEING_REMINDER
 
 COMMENT = NotificationKind(
     category=NotificationCategory.ENGAGEMENT,
@@ -50,6 +51,13 @@ async def seed_notifications(context: Context, community: Community) -> None:
             member_id=riders["elin"].id,
             role=role,
         )
+    await send_notification(
+        replace(context, now=context.now.replace(hour=7, minute=0) - timedelta(days=47)),
+        kind=SHOEING_REMINDER,
+        user_ids=[riders["elin"].id],
+        key="demo:shoeing",
+        params={"horse_id": community.horses["hrafna"].id, "horse": "Hrafna", "day_count": 3},
+    )
     await mark_read_until(
         context.db_session, user_id=riders["elin"].id, until=context.now - timedelta(hours=3)
     )

@@ -51,7 +51,7 @@ function BannerCard({ notification: { id, category, title, body, url }, receiver
       <Touchable style={styles.content} onPress={handlePress}>
         <IconBadge icon={getCategoryIcon(category)} size={40} />
         <Column isFlexible>
-          <AppText variant="bodyStrong" color="onFill" numberOfLines={3}>
+          <AppText variant="bodyStrong" color="onFill" numberOfLines={4}>
             {title}
           </AppText>
           {body ? (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
+import { LoadingSkeleton, SkeletonBlock } from '../../components/LoadingSkeleton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
@@ -18,6 +19,19 @@ const CATEGORIES_BY_SECTION = {
   trail: ['liveRides', 'treatCaches'],
 };
 
+function SettingsSkeleton() {
+  return (
+    <LoadingSkeleton>
+      {Object.entries(CATEGORIES_BY_SECTION).map(([section, categories]) => (
+        <Fragment key={section}>
+          <SkeletonBlock width={150} height={34} radius="sm" />
+          <SkeletonBlock height={categories.length * 64} />
+        </Fragment>
+      ))}
+    </LoadingSkeleton>
+  );
+}
+
 export function NotificationSettingsScreen() {
   const { t } = useTranslation();
   const query = useNotificationSettings();
@@ -25,7 +39,7 @@ export function NotificationSettingsScreen() {
     <Screen header={<ScreenHeader title={t('notifications.settings.title')} />}>
       <OfflineBanner query={query} />
       <PermissionBanner />
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} skeleton={<SettingsSkeleton />}>
         {({ disabledCategories }) => (
           <>
             {Object.entries(CATEGORIES_BY_SECTION).map(([section, categories]) => (

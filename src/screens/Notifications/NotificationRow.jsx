@@ -28,7 +28,7 @@ export function NotificationRow({ notification, isUnread, onPress }) {
         <View>
           <UserAvatar user={actor} size={AVATAR_SIZE} />
           <View style={styles.categoryBadge}>
-            <Icon icon={icon} size={13} color="onFill" />
+            <Icon icon={icon} size={12} color="onFill" />
           </View>
         </View>
       ) : (
@@ -55,8 +55,8 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   texts: { gap: 2, marginLeft: 2 },
   categoryBadge: {
     position: 'absolute',
-    right: -spacing.xs,
-    bottom: -spacing.xs,
+    right: -6,
+    bottom: -6,
     padding: 3,
     borderWidth: 2,
     borderColor: colors.surface,
