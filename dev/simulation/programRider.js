@@ -20,7 +20,7 @@ export function createProgramRider({ seed }) {
       const isNewStage = stage !== previousStage;
       previousStage = stage;
       if (!oval || (isNewStage && stage === 'countdown')) {
-        oval = createOvalSimulator({ seed, ovalLengthM: program.ovalLengthM });
+        oval = createOvalSimulator({ seed, ovalLengthM: program?.ovalLengthM });
       }
       if (isNewStage && stage === 'hold') {
         holdDurationS = 0;

@@ -55,7 +55,8 @@ export function createLapCounter(ovalLengthM) {
     const residualM = offsetM - Math.round(offsetM / ovalLengthM) * ovalLengthM;
     const isNoise = isSynchronized && Math.abs(residualM) <= MAX_NOISE_RESIDUAL_M;
     distanceM += residualM * (isNoise ? POSITION_GAIN : 1);
-    if (isNoise) {
+    // The start point is never moved, or both points could drift along the track.
+    if (isNoise && checkpointIndex > 0) {
       checkpoints[checkpointIndex].movePoint(lastReading.heading, residualM * CHECKPOINT_GAIN);
     }
     isSynchronized = true;
