@@ -38,7 +38,9 @@ export async function createRunnerHarness({
   function rideUntil(...statuses) {
     for (let second = 0; !statuses.includes(getState().status); second += 1) {
       if (second > TIMEOUT_S) {
-        throw new Error(`status must become ${statuses} in ${TIMEOUT_S} s, got ${getState().status}`);
+        throw new Error(
+          `status must become ${statuses} in ${TIMEOUT_S} s, got ${getState().status}`,
+        );
       }
       rideSeconds(1);
     }

@@ -11,7 +11,8 @@ async function openPicker() {
     getSettings: userRuntime.programSettings.store.getState,
     chooseOption: async name => user.press(await screen.findByRole('radio', { name })),
     pressButton: async name => user.press(await screen.findByRole('button', { name })),
-    fillField: async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text),
+    fillField: async (label, text) =>
+      fireEvent.changeText(await screen.findByLabelText(label), text),
   };
 }
 
