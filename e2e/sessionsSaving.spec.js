@@ -51,6 +51,7 @@ test('keeps the draft of a ride through an app kill', async ({ phone }) => {
 
   await phone.restart();
   await phone.openTab('Record');
+  await phone.pressButton('Spara ritten');
 
   await expect(phone.getByRole('textbox', 'Anteckning')).toHaveValue('Pigg och framåt.');
   await expect(getSectionRow(phone, 1)).toContainText('Trav');

@@ -53,6 +53,8 @@ test('killed ride without GPS whose horse is gone', async ({ phone, captureScree
   await rideLegs(phone);
   await account.api.delete(`/horses/${horse.id}`);
   await phone.restart();
+  await phone.openTab('Record');
+  await phone.pressButton(phone.t('record.unsaved.save'));
   await phone.getByText(phone.t('sessions.saveRide.noHorse')).waitFor();
   await captureScreen('sessions-save-recovered');
 });

@@ -137,7 +137,7 @@ export function SaveRideForm({ ride }) {
     >
       <RideSectionList sections={sections} onCorrect={handleCorrect}>
         {endReason === 'rider' ? null : (
-          <Banner message={t(`sessions.saveRide.endReasons.${endReason}`)} />
+          <Banner message={t(`record.unsaved.reasons.${endReason}`)} />
         )}
         <RideSummaryCard ride={ride} sections={sections} />
         {endReason === 'limit' ? null : (

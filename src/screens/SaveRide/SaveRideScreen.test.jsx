@@ -89,7 +89,7 @@ test.each([
 test('says why a ride ended by itself', async () => {
   await openEndedRide({ endRide: ({ geolocation }) => geolocation.emitError({ code: 'denied' }) });
 
-  expect(await screen.findByText(/fick inte längre använda din plats/)).toBeOnTheScreen();
+  expect(await screen.findByText(/inte längre fick läsa din plats/)).toBeOnTheScreen();
 });
 
 test('offers to add a horse to a rider without one', async () => {
