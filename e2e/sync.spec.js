@@ -20,6 +20,14 @@ async function saveRide(phone) {
   await expect(phone.getByText('Ritten är sparad')).toBeVisible();
 }
 
+function readRideJournal(phone, account) {
+  return phone.page.evaluate(async directory => {
+    const { fileStorage } = window.preview.services;
+    const [name] = await fileStorage.listFiles(directory);
+    return fileStorage.readText(`${directory}/${name}`);
+  }, `users/${account.id}/recording`);
+}
+
 async function restartApp(phone) {
   await phone.restart();
   await phone.page.getByRole('heading').first().waitFor();
@@ -59,6 +67,7 @@ test('sends a session saved offline once after a restart', async ({ phone }) => 
 test("keeps an unsaved ride's photo through a restart", async ({ phone }) => {
   const account = await launchWithHorses(phone);
   await recordRideWithPhotos(phone, 1);
+  await expect.poll(() => readRideJournal(phone, account)).toContain('"photos":[{');
   await restartApp(phone);
   await phone.openLink('save-ride');
   await waitForPickedPhoto(phone, 1);
