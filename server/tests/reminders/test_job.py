@@ -25,6 +25,12 @@ def run_job(resources, clock):
     return run_job_at
 
 
+async def wait_until_notified(client):
+    async with asyncio.timeout(DELIVERY_TIMEOUT_S):
+        while not list_item_values(await client.get("/notifications"), "id"):
+            continue
+
+
 def list_sent_bodies(gateways, user):
     return [message.body for message in gateways.push.get_messages(user.id)]
 
@@ -62,9 +68,7 @@ async def test_two_workers_restarted_across_8_send_a_reminder_once(client, horse
     await save_plan_item(client, horse, day=FRIDAY)
 
     with run_workers(settings, now=datetime.fromisoformat("2027-01-15T08:20+01:00")):
-        async with asyncio.timeout(DELIVERY_TIMEOUT_S):
-            while not list_item_values(await client.get("/notifications"), "id"):
-                continue
+        await wait_until_notified(client)
 
     assert list_item_values(await client.get("/notifications"), "body") == [PLAN_BODY]
 
