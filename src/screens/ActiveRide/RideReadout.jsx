@@ -110,7 +110,7 @@ export function RideReadout() {
             numberOfLines={1}
             style={styles.flexible}
           >
-            {horseName}
+            {isCompact ? null : horseName}
           </AppText>
         </Row>
         <RideTimer />

@@ -9,7 +9,7 @@ import { Column, Row } from '../../components/Stack';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles } from '../../theme';
 
-const MAP_PADDING = { top: 24, right: 24, bottom: 24, left: 24 };
+const MAP_PADDING = { top: 16, right: 24, bottom: 16, left: 24 };
 
 function RideTotals() {
   const { t } = useTranslation();
@@ -59,7 +59,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     overflow: 'hidden',
     backgroundColor: colors.surface,
   },
-  map: { flexGrow: 1, minHeight: 110 },
+  map: { flexGrow: 1, minHeight: 80 },
   totals: { paddingHorizontal: spacing.xxl, paddingTop: spacing.md, paddingBottom: spacing.xl },
   metric: { flex: 1 },
 }));
