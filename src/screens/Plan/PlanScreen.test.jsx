@@ -73,11 +73,11 @@ test('the menu moves an item without dragging', async () => {
 test('a new item without a name is named after its type', async () => {
   const { user, pressButton, getSentItems } = await renderPlan();
 
-  await pressButton('Vilodag, Måndag 11 januari');
+  await pressButton('Vilodag, Fredag 15 januari');
   await user.press(screen.getByRole('radio', { name: 'Markarbete' }));
   await pressButton('Spara');
 
-  await waitFor(() => expect(getSentItems()[1]).toMatchObject({ title: 'Markarbete', day: 0 }));
+  await waitFor(() => expect(getSentItems()[1]).toMatchObject({ title: 'Markarbete', day: 4 }));
 });
 
 test('a duration of 0 is refused at the field', async () => {
