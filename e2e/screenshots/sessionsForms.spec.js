@@ -2,7 +2,7 @@ import { createAccount, signInToDemoAccount } from '../support/accounts';
 import { test } from '../support/fixtures';
 import { createHorse } from '../support/horses';
 import { recordRide, rideLegs, startRide } from '../support/record';
-import { scrollToHeading, VARIED_LEGS } from '../support/sessions';
+import { createManualSession, scrollToHeading, VARIED_LEGS } from '../support/sessions';
 
 test('quick log', async ({ phone, captureScreen }) => {
   const distanceLabel = phone.t('sessions.figures.distance');
@@ -42,6 +42,22 @@ test('save ride', async ({ phone, captureScreen }) => {
 
   await scrollToHeading(phone, 'sessions.sections.title');
   await captureScreen('sessions-save-sections');
+});
+
+test('unsent ride', async ({ phone, captureScreen }) => {
+  const account = await createAccount();
+  const horse = await createHorse(account);
+  await createManualSession(account, { horseId: horse.id, visibility: 'private' });
+  await phone.launch(account);
+  await recordRide(phone, VARIED_LEGS);
+  await phone.setOnline(false);
+  await phone.pressButton(phone.t('sessions.saveRide.save'));
+  await phone.getByRole('img', phone.t('sessions.speed.chart')).waitFor();
+  await captureScreen('sessions-detail-pending');
+
+  await phone.openLink(`horses/${horse.id}?tab=diary`);
+  await phone.getByText(phone.t('sessions.syncStatus.pending')).scrollIntoViewIfNeeded();
+  await captureScreen('sessions-rows');
 });
 
 test('killed ride without GPS whose horse is gone', async ({ phone, captureScreen }) => {

@@ -17,7 +17,7 @@ const RouteLines = memo(function RouteLinesView({
   isThumbnail,
 }) {
   const { colors, spacing } = useTheme();
-  const inset = isThumbnail ? spacing.sm : spacing.xxl;
+  const inset = isThumbnail ? spacing.sm : spacing.xl;
   const coordinates = pointLists.flat();
   const project = fitProjection({
     coordinates,

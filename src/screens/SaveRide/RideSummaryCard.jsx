@@ -38,6 +38,6 @@ export function RideSummaryCard({ ride, sections }) {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  route: { aspectRatio: 2.4 },
+  route: { aspectRatio: 2 },
   figures: { padding: spacing.lg },
 }));

@@ -74,7 +74,9 @@ export function SessionContent({ query }) {
         {hasRoute ? (
           <SpeedCard session={session} trackQuery={trackQuery} pointLists={trackPointLists} />
         ) : null}
-        {session.sections.length > 1 ? <GaitShares sections={session.sections} /> : null}
+        {session.sections.length > 1 && session.distanceM > 0 ? (
+          <GaitShares sections={session.sections} />
+        ) : null}
       </RideSectionList>
     </Screen>
   );
