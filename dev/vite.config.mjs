@@ -1,34 +1,12 @@
-import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+
+import { workletsPlugin } from './workletsPlugin.mjs';
 
 const API_URL = `http://localhost:${process.env.API_PORT ?? 8000}`;
 const SERVER_OPTIONS = { port: Number(process.env.PREVIEW_PORT ?? 5173), strictPort: true };
 // Libraries ship their own browser files.
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.jsx', '.json'];
-
-/** Reanimated, and the libraries built on it, need their worklets compiled by Babel. */
-const workletsPlugin = {
-  name: 'worklets',
-  enforce: 'pre',
-  transform: {
-    filter: {
-      id: { include: /\.jsx?$/, exclude: /\.vite\/deps/ },
-      code: /'worklet'|react-native-reanimated/,
-    },
-    async handler(source, filename) {
-      const { code, map } = await transformAsync(source, {
-        filename,
-        configFile: false,
-        babelrc: false,
-        sourceMaps: true,
-        parserOpts: { plugins: ['jsx'] },
-        plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
-      });
-      return { code, map };
-    },
-  },
-};
 
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,

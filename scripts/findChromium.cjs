@@ -1,6 +1,7 @@
 const which = require('which');
 
-const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell opens a page at a fraction of the full browser's cost.
+const COMMAND_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns the browser that CHROMIUM_PATH names, or the first one on PATH, or undefined. */
 exports.findChromium = function findChromium() {

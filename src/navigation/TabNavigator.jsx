@@ -86,5 +86,5 @@ export function TabNavigator() {
 const useStyles = createThemedStyles(({ colors }) => ({
   tabBar: { position: 'absolute', paddingTop: 2, borderTopWidth: 0 },
   tint: { backgroundColor: colors.tabBar },
-  label: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
+  label: { fontFamily: 'System', fontSize: 11, lineHeight: 14, fontWeight: '600' },
 }));
