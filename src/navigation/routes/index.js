@@ -1,10 +1,17 @@
 import { accountRoutes } from './account';
+import { awardRoutes } from './awards';
+import { cacheRoutes } from './caches';
+import { challengeRoutes } from './challenges';
+import { eventRoutes } from './events';
 import { feedRoutes } from './feed';
 import { horseRoutes } from './horses';
+import { liveRoutes } from './live';
 import { notificationRoutes } from './notifications';
 import { peopleRoutes } from './people';
 import { planRoutes } from './plan';
+import { privacyRoutes } from './privacy';
 import { programRoutes } from './programs';
+import { progressRoutes } from './progress';
 import { recordRoutes } from './record';
 import { sessionRoutes } from './sessions';
 import { syncRoutes } from './sync';
@@ -22,12 +29,19 @@ import { syncRoutes } from './sync';
  */
 export const signedInRoutes = [
   ...accountRoutes,
+  ...awardRoutes,
+  ...cacheRoutes,
+  ...challengeRoutes,
+  ...eventRoutes,
   ...feedRoutes,
   ...horseRoutes,
+  ...liveRoutes,
   ...notificationRoutes,
   ...peopleRoutes,
   ...planRoutes,
+  ...privacyRoutes,
   ...programRoutes,
+  ...progressRoutes,
   ...recordRoutes,
   ...sessionRoutes,
   ...syncRoutes,

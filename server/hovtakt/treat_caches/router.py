@@ -1,0 +1,3 @@
+from hovtakt.auth.dependencies import create_authenticated_router
+
+router = create_authenticated_router("treat_caches")
