@@ -9,6 +9,7 @@ const sharedColors = {
   scrim: 'rgba(0, 0, 0, 0.55)',
   pictureOverlay: 'rgba(25, 27, 32, 0.72)',
   pictureShade: '#191B20',
+  toast: '#343842',
   tabBar: 'rgba(25, 27, 32, 0.9)',
   tabBarInactive: '#B4B7BE',
   mapBackground: '#12202B',

@@ -77,7 +77,7 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
-    backgroundColor: colors.inverseSurface,
+    backgroundColor: colors.toast,
     boxShadow: shadows.floating,
   },
   errorToast: { backgroundColor: colors.dangerFill },
