@@ -123,6 +123,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "awards",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("reached_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_shared", sa.Boolean(), nullable=False),
+        sa.Column("is_celebrated", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_awards_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_awards")),
+        sa.UniqueConstraint("user_id", "kind", name=op.f("uq_awards_user_id_kind")),
+    )
+    op.create_table(
         "blocks",
         sa.Column("blocker_id", sa.Uuid(), nullable=False),
         sa.Column("blocked_id", sa.Uuid(), nullable=False),
@@ -168,6 +182,36 @@ def upgrade() -> None:
             "user_id", "category", name=op.f("pk_disabled_notification_categories")
         ),
     )
+    op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organizer_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "training",
+                "competition",
+                "other",
+                name="eventkind",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("location", sa.Text(), nullable=False),
+        sa.Column("is_cancelled", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organizer_id"], ["users.id"], name=op.f("fk_events_organizer_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+    )
+    op.create_index(op.f("ix_events_organizer_id"), "events", ["organizer_id"], unique=False)
+    op.create_index(op.f("ix_events_start_at_id"), "events", ["start_at", "id"], unique=False)
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -269,6 +313,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("follower_id", "user_id", name=op.f("pk_user_follows")),
     )
     op.create_index(op.f("ix_user_follows_user_id"), "user_follows", ["user_id"], unique=False)
+    op.create_table(
+        "event_signups",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_event_signups_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_event_signups_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("event_id", "user_id", name=op.f("pk_event_signups")),
+    )
+    op.create_index(op.f("ix_event_signups_user_id"), "event_signups", ["user_id"], unique=False)
     op.create_table(
         "horses",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -722,13 +780,16 @@ def downgrade() -> None:
     op.drop_table("assessments")
     op.drop_table("push_tokens")
     op.drop_table("horses")
+    op.drop_table("event_signups")
     op.drop_table("user_follows")
     op.drop_table("session_tombstones")
     op.drop_table("reminder_runs")
     op.drop_table("photos")
     op.drop_table("notifications")
+    op.drop_table("events")
     op.drop_table("disabled_notification_categories")
     op.drop_table("blocks")
+    op.drop_table("awards")
     op.drop_table("auth_sessions")
     op.drop_table("users")
     op.drop_table("stables")
