@@ -275,6 +275,19 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_photos_uploader_id"), "photos", ["uploader_id"], unique=False)
     op.create_table(
+        "posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_posts_author_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
+    )
+    op.create_index(op.f("ix_posts_author_id"), "posts", ["author_id"], unique=False)
+    op.create_table(
         "reminder_runs",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("local_date", sa.Date(), nullable=False),
@@ -383,6 +396,20 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_name": "gin_trgm_ops"},
     )
+    op.create_table(
+        "post_photos",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["photos.id"], name=op.f("fk_post_photos_photo_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_post_photos_post_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("post_id", "photo_id", name=op.f("pk_post_photos")),
+    )
+    op.create_index(op.f("ix_post_photos_photo_id"), "post_photos", ["photo_id"], unique=False)
     op.create_table(
         "push_tokens",
         sa.Column("auth_session_id", sa.Uuid(), nullable=False),
@@ -502,6 +529,29 @@ def upgrade() -> None:
         postgresql_where=sa.text("role = 'owner'"),
     )
     op.create_index(op.f("ix_horse_members_user_id"), "horse_members", ["user_id"], unique=False)
+    op.create_table(
+        "post_tags",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("horse_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "num_nonnulls(user_id, horse_id) = 1", name=op.f("ck_post_tags_one_target")
+        ),
+        sa.ForeignKeyConstraint(
+            ["horse_id"], ["horses.id"], name=op.f("fk_post_tags_horse_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_post_tags_post_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_post_tags_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_post_tags")),
+    )
+    op.create_index(op.f("ix_post_tags_horse_id"), "post_tags", ["horse_id"], unique=False)
+    op.create_index(op.f("ix_post_tags_post_id"), "post_tags", ["post_id"], unique=False)
+    op.create_index(op.f("ix_post_tags_user_id"), "post_tags", ["user_id"], unique=False)
     op.create_table(
         "training_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -634,6 +684,135 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("horse_id", "week_start", name=op.f("pk_week_plans")),
     )
     op.create_table(
+        "feed_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "session",
+                "post",
+                "result",
+                "assessment",
+                "award",
+                name="feeditemkind",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("horse_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "visibility",
+            sa.Enum(
+                "private",
+                "followers",
+                "public",
+                name="visibility",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=True),
+        sa.Column("post_id", sa.Uuid(), nullable=True),
+        sa.Column("result_id", sa.Uuid(), nullable=True),
+        sa.Column("assessment_id", sa.Uuid(), nullable=True),
+        sa.Column("award_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "num_nonnulls(session_id, post_id, result_id, assessment_id, award_id) = 1",
+            name=op.f("ck_feed_items_one_subject"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["assessment_id"],
+            ["assessments.id"],
+            name=op.f("fk_feed_items_assessment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_feed_items_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["horse_id"], ["horses.id"], name=op.f("fk_feed_items_horse_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_feed_items_post_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["result_id"],
+            ["competition_results.id"],
+            name=op.f("fk_feed_items_result_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["training_sessions.id"],
+            name=op.f("fk_feed_items_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_feed_items")),
+    )
+    op.create_index(
+        op.f("ix_feed_items_assessment_id"),
+        "feed_items",
+        ["assessment_id"],
+        unique=False,
+        postgresql_where=sa.text("assessment_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_feed_items_author_id_published_at_id"),
+        "feed_items",
+        ["author_id", "published_at", "id"],
+        unique=False,
+        postgresql_include=["horse_id", "visibility"],
+    )
+    op.create_index(
+        op.f("ix_feed_items_award_id"),
+        "feed_items",
+        ["award_id"],
+        unique=False,
+        postgresql_where=sa.text("award_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_feed_items_horse_id_published_at_id"),
+        "feed_items",
+        ["horse_id", "published_at", "id"],
+        unique=False,
+        postgresql_include=["author_id", "visibility"],
+    )
+    op.create_index(
+        op.f("ix_feed_items_post_id"),
+        "feed_items",
+        ["post_id"],
+        unique=False,
+        postgresql_where=sa.text("post_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_feed_items_public",
+        "feed_items",
+        ["author_id", "published_at", "id"],
+        unique=False,
+        postgresql_include=["horse_id", "visibility"],
+        postgresql_where=sa.text("visibility = 'public'"),
+    )
+    op.create_index(
+        op.f("ix_feed_items_result_id"),
+        "feed_items",
+        ["result_id"],
+        unique=False,
+        postgresql_where=sa.text("result_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_feed_items_session_id"),
+        "feed_items",
+        ["session_id"],
+        unique=False,
+        postgresql_where=sa.text("session_id IS NOT NULL"),
+    )
+    op.create_table(
         "plan_items",
         sa.Column("horse_id", sa.Uuid(), nullable=False),
         sa.Column("week_start", sa.Date(), nullable=False),
@@ -760,6 +939,42 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("session_id", name=op.f("pk_tracks")),
     )
+    op.create_table(
+        "comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_comments_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["feed_items.id"], name=op.f("fk_comments_item_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+    )
+    op.create_index(op.f("ix_comments_author_id"), "comments", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_comments_item_id_created_at_id"),
+        "comments",
+        ["item_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "likes",
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["feed_items.id"], name=op.f("fk_likes_item_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_likes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("item_id", "user_id", name=op.f("pk_likes")),
+    )
+    op.create_index(op.f("ix_likes_user_id"), "likes", ["user_id"], unique=False)
     op.create_foreign_key(
         op.f("fk_users_photo_id"), "users", "photos", ["photo_id"], ["id"], ondelete="SET NULL"
     )
@@ -767,23 +982,29 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_constraint(op.f("fk_users_photo_id"), "users", type_="foreignkey")
+    op.drop_table("likes")
+    op.drop_table("comments")
     op.drop_table("tracks")
     op.drop_table("session_photos")
     op.drop_table("session_companions")
     op.drop_table("plan_ticks")
     op.drop_table("plan_items")
+    op.drop_table("feed_items")
     op.drop_table("week_plans")
     op.drop_table("training_sessions")
+    op.drop_table("post_tags")
     op.drop_table("horse_members")
     op.drop_table("horse_follows")
     op.drop_table("competition_results")
     op.drop_table("assessments")
     op.drop_table("push_tokens")
+    op.drop_table("post_photos")
     op.drop_table("horses")
     op.drop_table("event_signups")
     op.drop_table("user_follows")
     op.drop_table("session_tombstones")
     op.drop_table("reminder_runs")
+    op.drop_table("posts")
     op.drop_table("photos")
     op.drop_table("notifications")
     op.drop_table("events")
