@@ -7,19 +7,20 @@ Listeners run in order, in the request's transaction, after the change is flushe
 from collections.abc import Awaitable, Callable
 
 from hovtakt.context import Context
+from hovtakt.feed.publishing import copy_session_visibility, publish_session, withdraw_session
 from hovtakt.plans.ticks import tick_session_item
 from hovtakt.sessions.models import TrainingSession
 
 SessionListener = Callable[[Context, TrainingSession], Awaitable[None]]
 
 # Called once per session; a repeated POST does not call them again.
-SAVED_LISTENERS: list[SessionListener] = [tick_session_item]
+SAVED_LISTENERS: list[SessionListener] = [tick_session_item, publish_session]
 
 # Called after an edit, a change of visibility or a correction. Retries repeat the call.
-EDITED_LISTENERS: list[SessionListener] = []
+EDITED_LISTENERS: list[SessionListener] = [copy_session_visibility]
 
 # Called once, when the row and those that cascade from it are gone.
-DELETED_LISTENERS: list[SessionListener] = []
+DELETED_LISTENERS: list[SessionListener] = [withdraw_session]
 
 
 async def call_listeners(
