@@ -40,4 +40,4 @@ async def sum_sessions_by_week(
         )
         .group_by(_WEEK_START)
     )
-    return {week_start: SessionTotals(*totals) for week_start, *totals in result}
+    return {week_start: SessionTotals._make(totals) for week_start, *totals in result}

@@ -54,6 +54,7 @@ export function StudbookImport({ form }) {
         rules={{
           validate: text => text.trim() === '' || parseRegistryId(text) !== null || invalidMessage,
         }}
+        readOnly={importHorse.isPending}
         autoCapitalize="characters"
         autoCorrect={false}
         enterKeyHint="search"
