@@ -11,25 +11,26 @@ from pathlib import Path
 import uvicorn
 from pydantic import PostgresDsn
 
-from dev.app import create_dev_app, create_dev_settings
+from dev.app import API_PORT, create_dev_app, create_dev_settings
 from dev.databases import DatabaseUnavailableError, create_temporary_database, prepare_database
 from dev.demo.riders import DEMO_EMAIL, DEMO_PASSWORD
 from dev.demo.seeding import seed_empty_database
 from hovtakt.realtime.limits import MAX_MESSAGE_BYTES
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
-HOST = os.environ.get("API_HOST", "127.0.0.1")
-PORT = int(os.environ.get("API_PORT", "8000"))
+API_HOST = os.environ.get("API_HOST", "127.0.0.1")
 
 
 def serve_api(database_url: PostgresDsn, media_directory: Path) -> None:
     app = create_dev_app(create_dev_settings(database_url, media_directory))
     asyncio.run(seed_empty_database(app.state.resources))
-    print(f"API: http://{HOST}:{PORT}\nDemo login: {DEMO_EMAIL} / {DEMO_PASSWORD}", flush=True)
+    print(
+        f"API: http://{API_HOST}:{API_PORT}\nDemo login: {DEMO_EMAIL} / {DEMO_PASSWORD}", flush=True
+    )
     uvicorn.run(
         app,
-        host=HOST,
-        port=PORT,
+        host=API_HOST,
+        port=API_PORT,
         log_level="warning",
         timeout_graceful_shutdown=2,
         ws_max_size=MAX_MESSAGE_BYTES,
@@ -37,10 +38,10 @@ def serve_api(database_url: PostgresDsn, media_directory: Path) -> None:
 
 
 def serve_ephemeral_api() -> None:
-    media_directory = SERVER_DIRECTORY / f".media-{PORT}"
+    media_directory = SERVER_DIRECTORY / f".media-{API_PORT}"
     shutil.rmtree(media_directory, ignore_errors=True)
     try:
-        with create_temporary_database(f"hovtakt_ephemeral_{PORT}") as database_url:
+        with create_temporary_database(f"hovtakt_ephemeral_{API_PORT}") as database_url:
             serve_api(database_url, media_directory)
     finally:
         shutil.rmtree(media_directory, ignore_errors=True)

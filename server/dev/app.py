@@ -1,8 +1,9 @@
+import os
 from pathlib import Path
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
-from pydantic import PostgresDsn, SecretStr
+from pydantic import HttpUrl, PostgresDsn, SecretStr
 
 from dev.fake_push_gateway import FakePushGateway
 from dev.fake_studbook import FakeStudbookGateway
@@ -11,6 +12,7 @@ from hovtakt.clock import Clock, SystemClock
 from hovtakt.gateways import Gateways
 from hovtakt.settings import Settings
 
+API_PORT = int(os.environ.get("API_PORT", "8000"))
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1):\d+"
 
 
@@ -18,6 +20,7 @@ def create_dev_settings(database_url: PostgresDsn, media_directory: Path) -> Set
     return Settings(
         database_url=database_url,
         media_directory=media_directory,
+        public_url=HttpUrl(os.environ.get("PUBLIC_URL", f"http://localhost:{API_PORT}")),
         secret_key=SecretStr("development-secret-key-not-for-production"),
     )
 

@@ -17,4 +17,9 @@ class Settings(DatabaseSettings):
 
     secret_key: SecretStr = Field(min_length=32)
     media_directory: Path
+    public_url: HttpUrl
     studbook_url: HttpUrl | None = None
+
+    def build_public_url(self, path: str) -> str:
+        """Return the address at which a browser reaches `path`, which starts with a slash."""
+        return str(self.public_url).rstrip("/") + path
