@@ -2,11 +2,14 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import ColumnElement, Select, and_, func, select, union_all
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from hovtakt.follows.access import select_followed_user_ids, select_follower_ids
+from hovtakt.horses.access import select_member_horse_ids
+from hovtakt.horses.models import HorseMember
 from hovtakt.pagination import TEXT_CURSOR, Keyset
 from hovtakt.text_search import matches_search
 from hovtakt.users.access import is_user_visible
@@ -21,12 +24,43 @@ def select_user_summaries(viewer_id: UUID) -> Select[User]:
     return select(User).where(is_user_visible(User.id, viewer_id)).options(*USER_SUMMARY_OPTIONS)
 
 
-def select_matching_users(*, viewer_id: UUID, query: str) -> Select[User]:
-    return select_user_summaries(viewer_id).where(
-        User.id != viewer_id,
-        User.display_name.is_not(None),
-        matches_search(User.search_name, query),
+def is_user_listed(viewer_id: UUID) -> ColumnElement[bool]:
+    """True for a `User` that the viewer may see and that has finished the profile setup."""
+    return and_(User.display_name.is_not(None), is_user_visible(User.id, viewer_id))
+
+
+def select_listed_users(viewer_id: UUID) -> Select[User]:
+    return select(User).where(is_user_listed(viewer_id)).options(*USER_SUMMARY_OPTIONS)
+
+
+def select_listed_user_count(viewer_id: UUID) -> Select[int]:
+    return select(func.count()).select_from(User).where(is_user_listed(viewer_id))
+
+
+def select_contact_ids(user_id: UUID) -> Select[UUID]:
+    """Select the user's visible followers, followed riders, stablemates and horse co-members."""
+    stable_id = select(User.stable_id).where(User.id == user_id).correlate(None).scalar_subquery()
+    related_user_ids = union_all(
+        select_follower_ids(user_id),
+        select_followed_user_ids(user_id),
+        select(User.id).where(User.stable_id == stable_id).correlate(None),
+        select(HorseMember.user_id)
+        .where(HorseMember.horse_id.in_(select_member_horse_ids(user_id)))
+        .correlate(None),
     )
+    return (
+        select(User.id)
+        .where(User.id.in_(related_user_ids), User.id != user_id, is_user_listed(user_id))
+        .correlate(None)
+    )
+
+
+def select_matching_users(*, viewer_id: UUID, query: str) -> Select[User]:
+    """Select other riders by name, or the viewer's contacts if `query` is blank."""
+    statement = select_listed_users(viewer_id)
+    if not query.strip():
+        return statement.where(User.id.in_(select_contact_ids(viewer_id)))
+    return statement.where(User.id != viewer_id, matches_search(User.search_name, query))
 
 
 async def filter_visible_user_ids(

@@ -24,5 +24,5 @@ async def update_account(
 async def search_users(
     context: RequestContext, user: CurrentUser, page: PageQuery, query: SearchQuery = ""
 ) -> Page[UserSummary]:
-    """Find other riders by name, ignoring case and accents."""
+    """Find other riders by name, ignoring case and accents. A blank `q` lists the contacts."""
     return await service.search_users(context, user=user, query=query, page=page)

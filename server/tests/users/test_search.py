@@ -2,8 +2,10 @@ import pytest
 
 from tests.api_client import list_item_values
 from tests.factories.blocks import block_user
-from tests.factories.records import NOW
-from tests.factories.stables import create_stable
+from tests.factories.follows import follow_user
+from tests.factories.horses import add_member
+from tests.factories.records import NOW, mark_deleted
+from tests.factories.stables import create_stable, join_stable
 from tests.factories.users import create_user
 
 
@@ -30,8 +32,8 @@ async def test_search_omits_the_caller(client):
 
 
 @pytest.mark.parametrize("overrides", [{"deleted_at": NOW}, {"display_name": None}])
-async def test_search_omits_deleted_and_unnamed_users(client, db_session, overrides):
-    await create_user(db_session, **overrides)
+async def test_contacts_omit_deleted_and_unnamed_users(client, db_session, user, overrides):
+    await follow_user(db_session, follower=await create_user(db_session, **overrides), user=user)
 
     assert await search_names(client, "") == []
 
@@ -62,10 +64,59 @@ async def test_search_returns_only_public_fields(client, db_session):
 
 
 async def test_search_continues_from_the_cursor(client, db_session):
-    for name in ["Cia", "Anna", "Bo"]:
+    for name in ["Cia Ek", "Anna Ek", "Bo Ek"]:
         await create_user(db_session, display_name=name)
-    cursor = (await client.get("/users", params={"limit": 2})).json()["nextCursor"]
+    cursor = (await client.get("/users", params={"q": "ek", "limit": 2})).json()["nextCursor"]
 
-    response = await client.get("/users", params={"cursor": cursor})
+    response = await client.get("/users", params={"q": "ek", "cursor": cursor})
 
-    assert list_item_values(response, "displayName") == ["Cia"]
+    assert list_item_values(response, "displayName") == ["Cia Ek"]
+
+
+async def test_search_omits_a_deleted_user(client, db_session, other_user):
+    await mark_deleted(db_session, other_user)
+
+    assert await search_names(client, "sara") == []
+
+
+@pytest.mark.parametrize("query", ["", "  "])
+async def test_blank_query_omits_strangers(client, other_user, query):
+    assert await search_names(client, query) == []
+
+
+async def test_contacts_include_a_follower(client, db_session, user, other_user):
+    await follow_user(db_session, follower=other_user, user=user)
+
+    assert await search_names(client, "") == ["Sara Nyberg"]
+
+
+async def test_contacts_include_a_followed_rider(client, db_session, user, other_user):
+    await follow_user(db_session, follower=user, user=other_user)
+
+    assert await search_names(client, "") == ["Sara Nyberg"]
+
+
+async def test_contacts_include_a_stablemate(client, db_session, user, other_user):
+    await join_stable(db_session, stable=await create_stable(db_session), users=[user, other_user])
+
+    assert await search_names(client, "") == ["Sara Nyberg"]
+
+
+async def test_contacts_include_a_member_of_an_own_horse(client, db_session, other_user, horse):
+    await add_member(db_session, horse=horse, user=other_user, role="rider")
+
+    assert await search_names(client, "") == ["Sara Nyberg"]
+
+
+async def test_contacts_omit_a_member_of_a_deleted_horse(client, db_session, other_user, horse):
+    await add_member(db_session, horse=horse, user=other_user, role="rider")
+    await mark_deleted(db_session, horse)
+
+    assert await search_names(client, "") == []
+
+
+async def test_contact_with_several_relations_is_listed_once(client, db_session, user, other_user):
+    await follow_user(db_session, follower=user, user=other_user)
+    await follow_user(db_session, follower=other_user, user=user)
+
+    assert await search_names(client, "") == ["Sara Nyberg"]

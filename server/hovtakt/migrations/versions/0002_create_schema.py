@@ -27,16 +27,17 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("region", sa.Text(), nullable=False),
+        sa.Column(
+            "search_region",
+            sa.Text(),
+            sa.Computed("normalize_search_text(COALESCE(region, ''::text))", persisted=True),
+            nullable=False,
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stables")),
-    )
-    op.create_index(
-        op.f("ix_stables_search_name"),
-        "stables",
-        ["search_name"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_ops={"search_name": "gin_trgm_ops"},
+        sa.UniqueConstraint(
+            "search_name", "search_region", name=op.f("uq_stables_search_name_search_region")
+        ),
     )
     op.create_table(
         "users",
@@ -151,6 +152,31 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "challenges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organizer_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("goal_km", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("start_date <= end_date", name=op.f("ck_challenges_period")),
+        sa.ForeignKeyConstraint(
+            ["organizer_id"],
+            ["users.id"],
+            name=op.f("fk_challenges_organizer_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_challenges")),
+    )
+    op.create_index(
+        op.f("ix_challenges_end_date_id"), "challenges", ["end_date", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_challenges_organizer_id"), "challenges", ["organizer_id"], unique=False
+    )
     op.create_table(
         "disabled_notification_categories",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -326,6 +352,65 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("follower_id", "user_id", name=op.f("pk_user_follows")),
     )
     op.create_index(op.f("ix_user_follows_user_id"), "user_follows", ["user_id"], unique=False)
+    op.create_table(
+        "challenge_clubs",
+        sa.Column("challenge_id", sa.Uuid(), nullable=False),
+        sa.Column("stable_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["challenge_id"],
+            ["challenges.id"],
+            name=op.f("fk_challenge_clubs_challenge_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["stable_id"],
+            ["stables.id"],
+            name=op.f("fk_challenge_clubs_stable_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("challenge_id", "stable_id", name=op.f("pk_challenge_clubs")),
+    )
+    op.create_index(
+        op.f("ix_challenge_clubs_stable_id"), "challenge_clubs", ["stable_id"], unique=False
+    )
+    op.create_table(
+        "challenge_participants",
+        sa.Column("challenge_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("stable_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["challenge_id"],
+            ["challenges.id"],
+            name=op.f("fk_challenge_participants_challenge_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["stable_id"],
+            ["stables.id"],
+            name=op.f("fk_challenge_participants_stable_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_challenge_participants_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("challenge_id", "user_id", name=op.f("pk_challenge_participants")),
+    )
+    op.create_index(
+        op.f("ix_challenge_participants_stable_id"),
+        "challenge_participants",
+        ["stable_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_challenge_participants_user_id"),
+        "challenge_participants",
+        ["user_id"],
+        unique=False,
+    )
     op.create_table(
         "event_signups",
         sa.Column("event_id", sa.Uuid(), nullable=False),
@@ -940,6 +1025,31 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("session_id", name=op.f("pk_tracks")),
     )
     op.create_table(
+        "challenge_entries",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("horse_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["horse_id"],
+            ["horses.id"],
+            name=op.f("fk_challenge_entries_horse_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id", "user_id"],
+            ["session_companions.session_id", "session_companions.user_id"],
+            name=op.f("fk_challenge_entries_session_id_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("session_id", "user_id", name=op.f("pk_challenge_entries")),
+    )
+    op.create_index(
+        op.f("ix_challenge_entries_horse_id"), "challenge_entries", ["horse_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_challenge_entries_user_id"), "challenge_entries", ["user_id"], unique=False
+    )
+    op.create_table(
         "comments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("item_id", sa.Uuid(), nullable=False),
@@ -984,6 +1094,7 @@ def downgrade() -> None:
     op.drop_constraint(op.f("fk_users_photo_id"), "users", type_="foreignkey")
     op.drop_table("likes")
     op.drop_table("comments")
+    op.drop_table("challenge_entries")
     op.drop_table("tracks")
     op.drop_table("session_photos")
     op.drop_table("session_companions")
@@ -1001,6 +1112,8 @@ def downgrade() -> None:
     op.drop_table("post_photos")
     op.drop_table("horses")
     op.drop_table("event_signups")
+    op.drop_table("challenge_participants")
+    op.drop_table("challenge_clubs")
     op.drop_table("user_follows")
     op.drop_table("session_tombstones")
     op.drop_table("reminder_runs")
@@ -1009,6 +1122,7 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_table("events")
     op.drop_table("disabled_notification_categories")
+    op.drop_table("challenges")
     op.drop_table("blocks")
     op.drop_table("awards")
     op.drop_table("auth_sessions")

@@ -1,0 +1,68 @@
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from hovtakt.follows.models import HorseFollow, UserFollow
+from hovtakt.horses.models import HorseMember, HorseRole
+from hovtakt.users.models import User
+
+
+def is_horse_follower(horse_id: UUID) -> ColumnElement[bool]:
+    """True for a `User` that follows the horse."""
+    return User.id.in_(select(HorseFollow.follower_id).filter_by(horse_id=horse_id))
+
+
+async def insert_user_follow(
+    db_session: AsyncSession, *, follower_id: UUID, user_id: UUID, created_at: datetime
+) -> None:
+    await db_session.execute(
+        insert(UserFollow)
+        .values(follower_id=follower_id, user_id=user_id, created_at=created_at)
+        .on_conflict_do_nothing()
+    )
+
+
+async def insert_horse_follow(
+    db_session: AsyncSession, *, follower_id: UUID, horse_id: UUID, created_at: datetime
+) -> None:
+    await db_session.execute(
+        insert(HorseFollow)
+        .values(follower_id=follower_id, horse_id=horse_id, created_at=created_at)
+        .on_conflict_do_nothing()
+    )
+
+
+async def delete_user_follow(db_session: AsyncSession, *, follower_id: UUID, user_id: UUID) -> None:
+    await db_session.execute(delete(UserFollow).filter_by(follower_id=follower_id, user_id=user_id))
+
+
+async def delete_horse_follow(
+    db_session: AsyncSession, *, follower_id: UUID, horse_id: UUID
+) -> None:
+    await db_session.execute(
+        delete(HorseFollow).filter_by(follower_id=follower_id, horse_id=horse_id)
+    )
+
+
+async def get_owner_id(db_session: AsyncSession, *, horse_id: UUID) -> UUID:
+    result = await db_session.execute(
+        select(HorseMember.user_id).filter_by(horse_id=horse_id, role=HorseRole.OWNER)
+    )
+    return result.scalar_one()
+
+
+async def list_followed_horse_ids(
+    db_session: AsyncSession, *, follower_id: UUID, owner_id: UUID
+) -> Sequence[UUID]:
+    """List the horses of `owner_id` that `follower_id` follows."""
+    owned_horse_ids = select(HorseMember.horse_id).filter_by(user_id=owner_id, role=HorseRole.OWNER)
+    horse_ids = await db_session.scalars(
+        select(HorseFollow.horse_id).where(
+            HorseFollow.follower_id == follower_id, HorseFollow.horse_id.in_(owned_horse_ids)
+        )
+    )
+    return horse_ids.all()
