@@ -19,9 +19,12 @@ class FeedItemKind(StrEnum):
 
 _SUBJECT_COLUMNS = [f"{kind}_id" for kind in FeedItemKind]
 
+# A prepared statement uses the partial index only if it has this condition as a literal.
+IS_PUBLIC_SQL = "visibility = 'public'"
+
 
 class FeedItem(Base):
-    """What can be listed, liked and commented on. It has its subject's id and is deleted with it."""
+    """The target of likes and comments. It has its subject's id and is deleted with it."""
 
     __tablename__ = "feed_items"
     __table_args__ = (
@@ -39,7 +42,7 @@ class FeedItem(Base):
             "published_at",
             "id",
             postgresql_include=["horse_id", "visibility"],
-            postgresql_where=text("visibility = 'public'"),
+            postgresql_where=text(IS_PUBLIC_SQL),
         ),
         *(
             Index(None, column, postgresql_where=text(f"{column} IS NOT NULL"))
@@ -65,4 +68,4 @@ class FeedItem(Base):
     assessment_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("assessments.id", ondelete="CASCADE")
     )
-    award_id: Mapped[UUID | None]
+    award_id: Mapped[UUID | None] = mapped_column(ForeignKey("awards.id", ondelete="CASCADE"))

@@ -55,6 +55,13 @@ class TrainingSession(Base):
         Index(None, "rider_id", "started_at", "id"),
         Index(None, "horse_id", "started_at", "id"),
         Index(None, "horse_id", "local_date"),
+        # Covers the sums of leaderboards and awards, which then read no table rows.
+        Index(
+            None,
+            "rider_id",
+            "local_date",
+            postgresql_include=["distance_m", "tolt_duration_s", "completed_program_count"],
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, case, select
+from sqlalchemy import ColumnElement, Select, case, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload, undefer
@@ -35,14 +35,18 @@ _SUMMARY_OPTIONS = (
 SummarySelect = Select[TrainingSession, list[PreviewLine] | None]
 
 
-def select_session_summaries(viewer_id: UUID) -> SummarySelect:
-    """Select the sessions that the viewer may see, each with the preview that they may see."""
-    route_preview = case(
+def build_visible_preview(viewer_id: UUID) -> ColumnElement[list[PreviewLine] | None]:
+    """Return the preview of a `StoredTrack` that the viewer may see."""
+    return case(
         (is_author_or_member(viewer_id), StoredTrack.full_preview),
         else_=StoredTrack.trimmed_preview,
     )
+
+
+def select_session_summaries(viewer_id: UUID) -> SummarySelect:
+    """Select the sessions that the viewer may see, each with the preview that they may see."""
     return (
-        select(TrainingSession, route_preview)
+        select(TrainingSession, build_visible_preview(viewer_id))
         .outerjoin(TrainingSession.track)
         .where(is_session_visible(viewer_id))
         .options(*_SUMMARY_OPTIONS)

@@ -1,12 +1,15 @@
 from collections.abc import Sequence
 
 from hovtakt.context import Context
+from hovtakt.horses.schemas import HorseSummary
 from hovtakt.horses.serializers import serialize_horse_summary
+from hovtakt.media.schemas import SignedPhoto
 from hovtakt.media.serializers import serialize_attachments
 from hovtakt.sessions.models import TrainingSession
 from hovtakt.sessions.schemas import SessionDetail, SessionSummary
 from hovtakt.tracks.schemas import PreviewLine
 from hovtakt.users.models import User
+from hovtakt.users.schemas import UserSummary
 from hovtakt.users.serializers import serialize_user_summary
 
 
@@ -15,10 +18,27 @@ def serialize_session_summary(
 ) -> SessionSummary:
     """Serialize a row of `select_session_summaries`."""
     horse = training_session.horse
-    return SessionSummary(
-        id=training_session.id,
+    return build_session_summary(
+        training_session,
         rider=serialize_user_summary(context, training_session.rider),
         horse=serialize_horse_summary(context, horse) if horse and not horse.deleted_at else None,
+        photos=serialize_attachments(context, training_session.photo_attachments),
+        route_preview=route_preview,
+    )
+
+
+def build_session_summary(
+    training_session: TrainingSession,
+    *,
+    rider: UserSummary,
+    horse: HorseSummary | None,
+    photos: list[SignedPhoto],
+    route_preview: list[PreviewLine] | None,
+) -> SessionSummary:
+    return SessionSummary(
+        id=training_session.id,
+        rider=rider,
+        horse=horse,
         type=training_session.type,
         source=training_session.source,
         visibility=training_session.visibility,
@@ -29,7 +49,7 @@ def serialize_session_summary(
         notes=training_session.notes,
         is_imported=training_session.is_imported,
         class_program_id=training_session.class_program_id,
-        photos=serialize_attachments(context, training_session.photo_attachments),
+        photos=photos,
         gait_runs=training_session.gait_runs,
         route_preview=route_preview or None,
     )

@@ -301,19 +301,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_photos_uploader_id"), "photos", ["uploader_id"], unique=False)
     op.create_table(
-        "posts",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("author_id", sa.Uuid(), nullable=False),
-        sa.Column("text", sa.Text(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["author_id"], ["users.id"], name=op.f("fk_posts_author_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
-    )
-    op.create_index(op.f("ix_posts_author_id"), "posts", ["author_id"], unique=False)
-    op.create_table(
         "reminder_runs",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("local_date", sa.Date(), nullable=False),
@@ -482,19 +469,23 @@ def upgrade() -> None:
         postgresql_ops={"search_name": "gin_trgm_ops"},
     )
     op.create_table(
-        "post_photos",
-        sa.Column("post_id", sa.Uuid(), nullable=False),
-        sa.Column("photo_id", sa.Uuid(), nullable=False),
-        sa.Column("position", sa.Integer(), nullable=False),
+        "posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
-            ["photo_id"], ["photos.id"], name=op.f("fk_post_photos_photo_id"), ondelete="CASCADE"
+            ["author_id"], ["users.id"], name=op.f("fk_posts_author_id"), ondelete="CASCADE"
         ),
         sa.ForeignKeyConstraint(
-            ["post_id"], ["posts.id"], name=op.f("fk_post_photos_post_id"), ondelete="CASCADE"
+            ["event_id"], ["events.id"], name=op.f("fk_posts_event_id"), ondelete="SET NULL"
         ),
-        sa.PrimaryKeyConstraint("post_id", "photo_id", name=op.f("pk_post_photos")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
     )
-    op.create_index(op.f("ix_post_photos_photo_id"), "post_photos", ["photo_id"], unique=False)
+    op.create_index(op.f("ix_posts_author_id"), "posts", ["author_id"], unique=False)
+    op.create_index(op.f("ix_posts_event_id"), "posts", ["event_id"], unique=False)
     op.create_table(
         "push_tokens",
         sa.Column("auth_session_id", sa.Uuid(), nullable=False),
@@ -614,6 +605,20 @@ def upgrade() -> None:
         postgresql_where=sa.text("role = 'owner'"),
     )
     op.create_index(op.f("ix_horse_members_user_id"), "horse_members", ["user_id"], unique=False)
+    op.create_table(
+        "post_photos",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["photos.id"], name=op.f("fk_post_photos_photo_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_post_photos_post_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("post_id", "photo_id", name=op.f("pk_post_photos")),
+    )
+    op.create_index(op.f("ix_post_photos_photo_id"), "post_photos", ["photo_id"], unique=False)
     op.create_table(
         "post_tags",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -737,6 +742,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_training_sessions_rider_id_local_date"),
+        "training_sessions",
+        ["rider_id", "local_date"],
+        unique=False,
+        postgresql_include=["distance_m", "tolt_duration_s", "completed_program_count"],
+    )
+    op.create_index(
         op.f("ix_training_sessions_rider_id_started_at_id"),
         "training_sessions",
         ["rider_id", "started_at", "id"],
@@ -819,6 +831,9 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(
             ["author_id"], ["users.id"], name=op.f("fk_feed_items_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["award_id"], ["awards.id"], name=op.f("fk_feed_items_award_id"), ondelete="CASCADE"
         ),
         sa.ForeignKeyConstraint(
             ["horse_id"], ["horses.id"], name=op.f("fk_feed_items_horse_id"), ondelete="SET NULL"
@@ -1104,12 +1119,13 @@ def downgrade() -> None:
     op.drop_table("week_plans")
     op.drop_table("training_sessions")
     op.drop_table("post_tags")
+    op.drop_table("post_photos")
     op.drop_table("horse_members")
     op.drop_table("horse_follows")
     op.drop_table("competition_results")
     op.drop_table("assessments")
     op.drop_table("push_tokens")
-    op.drop_table("post_photos")
+    op.drop_table("posts")
     op.drop_table("horses")
     op.drop_table("event_signups")
     op.drop_table("challenge_participants")
@@ -1117,7 +1133,6 @@ def downgrade() -> None:
     op.drop_table("user_follows")
     op.drop_table("session_tombstones")
     op.drop_table("reminder_runs")
-    op.drop_table("posts")
     op.drop_table("photos")
     op.drop_table("notifications")
     op.drop_table("events")
