@@ -46,11 +46,15 @@ test('sheets', async ({ phone, captureScreen }) => {
   await phone.getByRole('radio', t('plan.editor.anyone')).waitFor();
   await captureScreen('plan-editor');
 
+  await phone.fillField(t('plan.editor.duration'), '0');
+  await phone.pressButton(t('common.save'));
+  await captureScreen('plan-editor-invalid');
+
+  await phone.fillField(t('plan.editor.duration'), '50');
   await phone.setOnline(false);
   await phone.pressButton(t('common.save'));
   await phone.getByText(t('errors.network')).waitFor();
-  await phone.fillField(t('plan.editor.duration'), '0');
-  await captureScreen('plan-editor-errors');
+  await captureScreen('plan-editor-offline');
 });
 
 test('tick offer', async ({ phone, captureScreen }) => {

@@ -23,8 +23,11 @@ function formatItemDetails({ session, type, durationMin, assigneeName }, { t, fo
   return [typeName, t('plan.minutes', { durationMin }), firstName].filter(Boolean).join(' · ');
 }
 
-/** A planned session with its tick. On its day it has the button that starts it. */
-export function PlanItemCard({ item, today, canTick, onPress }) {
+/**
+ * A planned session with its tick. On its day it has the button that starts it.
+ * `Handle` wraps only the title, so that a long press on a button never starts a drag.
+ */
+export function PlanItemCard({ item, today, canTick, Handle = View, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const formatters = useFormatters();
@@ -32,22 +35,27 @@ export function PlanItemCard({ item, today, canTick, onPress }) {
   const details = formatItemDetails(item, { t, formatters });
   const Summary = onPress ? Touchable : View;
   return (
-    <Card variant={item.isDone ? 'muted' : 'surface'} style={styles.card}>
+    <Card
+      variant={item.isDone ? 'muted' : 'surface'}
+      style={[styles.card, item.isDone && styles.doneCard]}
+    >
       <Row align="stretch">
-        <Summary
-          accessible
-          aria-label={`${item.title}, ${formatters.formatLongDate(item.date)}, ${details}`}
-          {...(onPress && { onPress })}
-          style={styles.summary}
-        >
-          <View style={[styles.marker, item.isDone && styles.doneMarker]} />
-          <Column isFlexible>
-            <AppText variant="bodyStrong" numberOfLines={2}>
-              {item.title}
-            </AppText>
-            <AppText variant="secondary">{details}</AppText>
-          </Column>
-        </Summary>
+        <Handle style={styles.handle}>
+          <Summary
+            accessible
+            aria-label={`${item.title}, ${formatters.formatLongDate(item.date)}, ${details}`}
+            {...(onPress && { onPress })}
+            style={styles.summary}
+          >
+            <View style={[styles.marker, item.isDone && styles.doneMarker]} />
+            <Column isFlexible>
+              <AppText variant="bodyStrong" numberOfLines={2}>
+                {item.title}
+              </AppText>
+              <AppText variant="secondary">{details}</AppText>
+            </Column>
+          </Summary>
+        </Handle>
         <TickButton item={item} canTick={canTick} />
       </Row>
       {startAction && item.date === today ? <Button {...startAction} style={styles.start} /> : null}
@@ -55,10 +63,12 @@ export function PlanItemCard({ item, today, canTick, onPress }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, scheme, spacing }) => ({
   card: { gap: 0, padding: 0, borderRadius: radii.md, borderWidth: 1, borderColor: colors.border },
+  // The dark theme's muted surface is lighter than its surface, and would draw the eye.
+  doneCard: { backgroundColor: scheme === 'dark' ? colors.background : colors.mutedSurface },
+  handle: { flex: 1 },
   summary: {
-    flex: 1,
     flexDirection: 'row',
     gap: spacing.md,
     paddingLeft: 14,

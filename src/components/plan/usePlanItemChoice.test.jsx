@@ -20,8 +20,11 @@ const SESSION = { horseId: HORSE_ID, date: '2027-01-14', type: 'ride' };
 const ITEM_FIELDS = { planItemId: PLAN_ITEM_ID, planWeekStart: '2027-01-11' };
 const EMPTY_FIELDS = { planItemId: null, planWeekStart: null };
 
+const queryClient = createQueryClient();
+
+afterAll(() => queryClient.clear());
+
 function renderChoice(options, calendarOverrides) {
-  const queryClient = createQueryClient();
   queryClient.setQueryData(queryKeys.planCalendar, buildPlanCalendar(calendarOverrides));
   const userRuntime = { userId: USER_ID, sync: { outbox: { store: createStore(() => []) } } };
   const wrapper = ({ children }) => (

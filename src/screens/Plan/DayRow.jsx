@@ -33,22 +33,21 @@ export function DayRow({ date, dateColor, isRestDay, children }) {
   );
 }
 
-/** A day without items. With `onPress` it offers to plan one. */
+/** A day without items, which offers to plan one. */
 export function RestDay({ date, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatLongDate } = useFormatters();
-  const Container = onPress ? Touchable : View;
   return (
-    <Container
-      accessible
+    <Touchable
       aria-label={`${t('plan.restDay')}, ${formatLongDate(date)}`}
       style={styles.restDay}
-      {...(onPress && { onPress, accessibilityHint: t('plan.addItem') })}
+      accessibilityHint={t('plan.addItem')}
+      onPress={onPress}
     >
       <AppText variant="secondary">{t('plan.restDay')}</AppText>
-      {onPress ? <Icon icon={plusIcon} size={20} color="sectionTitle" /> : null}
-    </Container>
+      <Icon icon={plusIcon} size={20} color="sectionTitle" />
+    </Touchable>
   );
 }
 

@@ -13,9 +13,9 @@ import { SegmentedPicker } from '../../components/SegmentedPicker';
 import { SESSION_TYPE_ICONS } from '../../components/sessions/sessionIcons';
 import fieldLimits from '../../data/fieldLimits.json';
 import { useSetWeekPlan } from '../../data/plans/hooks';
-import { dayjs } from '../../i18n/dates';
 import { parseDecimal } from '../../i18n/parseDecimal';
 import { AssigneeField } from './AssigneeField';
+import { formatPlanScope } from './formatPlanScope';
 import { DayPicker } from './WeekStrip';
 
 const DURATION_PRESETS_MIN = ['20', '30', '45', '60', '90'];
@@ -82,7 +82,7 @@ export function ItemEditorSheet({ week, item, onClose }) {
   return (
     <BottomSheet
       title={t(isNew ? 'plan.editor.addTitle' : 'plan.editor.editTitle')}
-      subtitle={t('plan.appliesFrom', { weekNumber: dayjs(week.weekStart).isoWeek() })}
+      subtitle={formatPlanScope(t, week)}
       onClose={handleClose}
       footer={
         <>

@@ -6,6 +6,7 @@ import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { useConfirmation } from '../../components/overlays/ConfirmationDialog';
 import { useSetWeekPlan } from '../../data/plans/hooks';
 import { dayjs } from '../../i18n/dates';
+import { formatPlanScope } from './formatPlanScope';
 import { buildTemplatePlan, PLAN_TEMPLATES } from './planTemplates';
 import { TemplateCard } from './TemplateCard';
 
@@ -38,7 +39,7 @@ export function TemplateSheet({ week, onClose }) {
   return (
     <BottomSheet
       title={t('plan.replace.action')}
-      subtitle={t('plan.appliesFrom', { weekNumber })}
+      subtitle={formatPlanScope(t, week)}
       onClose={onClose}
       footer={
         <>

@@ -62,24 +62,23 @@ export function WeekList({ week, today, canTick, isEditable, scrollRef, onAddIte
     const date = addDays(week.weekStart, isDragged ? drag.day : day);
     const restingColor = date === today ? 'text' : 'secondaryText';
     return (
-      <Sortable.Handle mode={item && isEditable ? 'draggable' : 'non-draggable'}>
-        <DayRow
-          date={isFirstOfDay || isDragged ? date : null}
-          isRestDay={!item}
-          dateColor={isDragged ? 'accentText' : restingColor}
-        >
-          {item ? (
-            <PlanItemCard
-              item={item}
-              today={today}
-              canTick={canTick}
-              onPress={hasActions(item) ? () => handleItemPress(item) : null}
-            />
-          ) : (
-            <RestDay date={date} onPress={isEditable ? () => onAddItem(day) : null} />
-          )}
-        </DayRow>
-      </Sortable.Handle>
+      <DayRow
+        date={isFirstOfDay || isDragged ? date : null}
+        isRestDay={!item}
+        dateColor={isDragged ? 'accentText' : restingColor}
+      >
+        {item ? (
+          <PlanItemCard
+            item={item}
+            today={today}
+            canTick={canTick}
+            Handle={Sortable.Handle}
+            onPress={hasActions(item) ? () => handleItemPress(item) : null}
+          />
+        ) : (
+          <RestDay date={date} onPress={() => onAddItem(day)} />
+        )}
+      </DayRow>
     );
   }
 
