@@ -1,7 +1,7 @@
 import { runCueTrials, summarizeCueErrors } from './cueTrial';
 
 // The tests, and the choice of the lap counter's constants, use seeds below firstSeed.
-const TRIALS = { seedCount: 50, firstSeed: 10_001 };
+const TRIALS = { seedCount: 50, firstSeed: 20_001 };
 
 function formatRow(labels, cues) {
   const summary = Object.entries(summarizeCueErrors(cues));

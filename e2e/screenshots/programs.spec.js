@@ -16,9 +16,10 @@ const removeVoice = phone =>
 
 async function openReview(phone, session) {
   await phone.openLink(`sessions/${session.id}`);
-  await phone
-    .getByRole('heading', phone.t('programs.review.title'))
-    .evaluate(heading => heading.scrollIntoView());
+  await phone.getByRole('heading', phone.t('programs.review.title')).evaluate(heading => {
+    heading.style.scrollMarginTop = '115px';
+    heading.scrollIntoView();
+  });
 }
 
 test('picker', async ({ phone, captureScreen }) => {

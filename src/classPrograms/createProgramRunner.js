@@ -25,13 +25,15 @@ export function createProgramRunner({ services, i18n, recorder, programSettings 
   let runWriter = null;
   let lastFix = null;
   let intervalId = null;
+  /** The class that was chosen after the ride began, if any. */
+  let chosenClassId = null;
 
   const isRecording = () => recorder.store.getState().status === 'recording';
   const getStageType = () => run?.getStage().type ?? 'warmUp';
   const isRunActive = () => ACTIVE_STAGES.includes(getStageType());
 
   function buildSelectedProgram() {
-    const classProgramId = recorder.store.getState().setup?.classProgramId;
+    const classProgramId = chosenClassId ?? recorder.store.getState().setup?.classProgramId;
     return classProgramId ? buildProgram(classProgramId, programSettings.store.getState()) : null;
   }
 
@@ -109,6 +111,7 @@ export function createProgramRunner({ services, i18n, recorder, programSettings 
     if (ride.status === 'idle') {
       run = null;
       lastFix = null;
+      chosenClassId = null;
     }
     publishState();
     if (['idle', 'ended'].includes(previous.status) && ride.status !== 'ended') {
@@ -127,7 +130,11 @@ export function createProgramRunner({ services, i18n, recorder, programSettings 
   function handleSettingsChange({ classProgramId }) {
     if (store.getState().program && !isRunActive()) {
       run = null;
-      recorder.updateSetup({ classProgramId });
+      chosenClassId = classProgramId;
+      // A session is named after the class that was last ridden, not one that was only chosen.
+      if (!recorder.store.getState().setup.programRuns?.length) {
+        recorder.updateSetup({ classProgramId });
+      }
       publishState();
       prepareOutputs();
     }

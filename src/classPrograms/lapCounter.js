@@ -1,8 +1,8 @@
 import { MAX_SPEED_AGE_MS } from '../recording/measurement';
 import { createCheckpoint } from './checkpoint';
 
-// A horse goes up to about 1.5 m outside the measured line, which adds up to 9 m a lap.
-const INITIAL_EXCESS_M = 4;
+// A horse goes about half a metre outside the measured line, which makes its lap this much longer.
+const INITIAL_EXCESS_M = 3.3;
 // A pass is measured about as exactly as the count, so a small residual is applied in part.
 const POSITION_GAIN = 0.45;
 const LAP_LENGTH_GAIN = 0.3;

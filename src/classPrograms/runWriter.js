@@ -14,7 +14,10 @@ export function createRunWriter({ recorder, run }) {
     writtenAtMs = recorder.getRidingTimeMs();
     const result = run.getResult(writtenAtMs);
     if (result.phases.length > 0) {
-      recorder.updateSetup({ programRuns: [...earlierRuns, result].slice(-MAX_RUN_COUNT) });
+      recorder.updateSetup({
+        classProgramId: result.classProgramId,
+        programRuns: [...earlierRuns, result].slice(-MAX_RUN_COUNT),
+      });
     }
   }
 

@@ -97,6 +97,25 @@ test('a run whose every phase was skipped is not completed', async () => {
   expect([getState().status, getRuns()[0].isCompleted]).toEqual(['finished', false]);
 });
 
+test('the ride keeps its ridden class when another one is only chosen', async () => {
+  const { programSettings, recorder, rideProgram } = await createRunnerHarness(INDOOR_V5);
+  rideProgram();
+
+  await programSettings.saveSettings({ classProgramId: 'T7' });
+
+  expect(recorder.store.getState().setup.classProgramId).toBe('V5');
+});
+
+test('a second run follows the class that was chosen after the first', async () => {
+  const { getRuns, programSettings, rideProgram } = await createRunnerHarness(INDOOR_V5);
+  rideProgram();
+
+  await programSettings.saveSettings({ classProgramId: 'T7' });
+  rideProgram();
+
+  expect(getRuns().map(run => run.classProgramId)).toEqual(['V5', 'T7']);
+});
+
 test('stores no more runs than the server accepts', async () => {
   const { getRuns, recorder, rideProgram } = await createRunnerHarness(INDOOR_V5);
   rideProgram();

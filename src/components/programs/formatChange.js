@@ -1,11 +1,11 @@
-/** Prefixes `formatValue` of the absolute `change` with its sign, or with ± if it rounds to zero. */
+/** Prefixes `formatValue` of the absolute `change` with its sign, unless it rounds to zero. */
 export function formatChange(change, formatValue) {
   if (change === null) {
     return null;
   }
   const text = formatValue(Math.abs(change));
   if (text === formatValue(0)) {
-    return `±${text}`;
+    return text;
   }
   return `${change > 0 ? '+' : '−'}${text}`;
 }
