@@ -4,6 +4,7 @@ from uuid import uuid4
 
 from dev.demo.community import Community
 from hovtakt.context import Context
+from hovtakt.feed.publishing import publish_merit
 from hovtakt.merits.marks import ConformationMarks, RidingMarks
 from hovtakt.merits.models import Assessment, CompetitionResult, CompetitionRound
 
@@ -55,7 +56,7 @@ async def seed_merits(context: Context, community: Community) -> None:
             "created_at": created_at,
         }
 
-    context.db_session.add_all(
+    results = [
         CompetitionResult(
             **build_shared_fields(horse_key, age_days, event),
             discipline=discipline,
@@ -63,8 +64,8 @@ async def seed_merits(context: Context, community: Community) -> None:
             score=score,
         )
         for horse_key, age_days, event, discipline, round_name, score in RESULTS
-    )
-    context.db_session.add_all(
+    ]
+    assessments = [
         Assessment(
             **build_shared_fields(horse_key, age_days, event),
             conformation_parts=ConformationMarks(
@@ -75,4 +76,7 @@ async def seed_merits(context: Context, community: Community) -> None:
             ),
         )
         for horse_key, age_days, event, conformation_marks, riding_marks in ASSESSMENTS
-    )
+    ]
+    for merit in [*results, *assessments]:
+        context.db_session.add(merit)
+        await publish_merit(context, merit)

@@ -4,6 +4,7 @@ from uuid import UUID
 from hovtakt.context import Context
 from hovtakt.database import lock_id
 from hovtakt.errors import ApiError, NotFoundError
+from hovtakt.feed.publishing import publish_merit, withdraw_item
 from hovtakt.horses.permissions import HorsePermission
 from hovtakt.horses.service import require_permission, require_visible_horse, validate_past_date
 from hovtakt.merits import queries
@@ -52,9 +53,9 @@ async def save_merit(
             f"horse {horse_id} already has {MAX_MERIT_COUNT} {model.__tablename__}",
             details={"maxCount": MAX_MERIT_COUNT},
         )
-    context.db_session.add(
-        model(**dict(body), id=merit_id, horse_id=horse_id, created_at=context.now)
-    )
+    merit = model(**dict(body), id=merit_id, horse_id=horse_id, created_at=context.now)
+    context.db_session.add(merit)
+    await publish_merit(context, merit)
 
 
 async def delete_merit(
@@ -64,6 +65,7 @@ async def delete_merit(
         context, model, user=user, horse_id=horse_id, merit_id=merit_id
     )
     if merit is not None:
+        await withdraw_item(context, item_id=merit_id)
         await context.db_session.delete(merit)
 
 

@@ -4,6 +4,7 @@ from hypothesis import given, settings, strategies
 from hovtakt.geometry import calculate_distance_m
 from hovtakt.tracks.trimming import calculate_hidden_centre
 from tests.api_client import list_item_values
+from tests.factories.follows import follow_user
 from tests.factories.horses import add_member
 from tests.factories.sessions import save_ride
 from tests.factories.tracks import build_track, decode_distances_m
@@ -51,6 +52,16 @@ async def test_diary_preview_is_trimmed_for_a_non_member(other_client, horse, pu
 
     [[line]] = list_item_values(response, "routePreview")
     assert decode_distances_m(line) == [600, 1700]
+
+
+async def test_feed_preview_is_trimmed_for_a_follower(
+    db_session, other_client, user, other_user, public_ride
+):
+    await follow_user(db_session, follower=other_user, user=user)
+
+    [session] = list_item_values(await other_client.get("/feed"), "session")
+
+    assert decode_distances_m(session["routePreview"][0]) == [600, 1700]
 
 
 async def test_member_receives_the_whole_track(
