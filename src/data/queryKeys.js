@@ -6,9 +6,14 @@ export const queryKeys = {
   user: userId => ['users', 'detail', userId],
   userSearch: text => ['users', 'search', text],
   userFollowers: userId => ['users', 'followers', userId],
-  userFollowing: (userId, targetType) => ['users', 'following', userId, targetType],
+  horseFollowers: horseId => ['users', 'horseFollowers', horseId],
+  horseFollowerCount: horseId => ['users', 'horseFollowerCount', horseId],
   blockedUsers: ['users', 'blocked'],
   liveContacts: ['users', 'liveContacts'],
+
+  followedIds: ['followedIds'],
+  followingLists: ['following'],
+  userFollowing: (userId, targetType) => ['following', userId, targetType],
 
   horses: ['horses'],
   ownHorses: ['horses', 'own'],
