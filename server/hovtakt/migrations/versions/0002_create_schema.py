@@ -322,6 +322,36 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("rider_id", "session_id", name=op.f("pk_session_tombstones")),
     )
     op.create_table(
+        "treat_cache_tombstones",
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("cache_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"],
+            ["users.id"],
+            name=op.f("fk_treat_cache_tombstones_owner_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("owner_id", "cache_id", name=op.f("pk_treat_cache_tombstones")),
+    )
+    op.create_table(
+        "treat_caches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("center_lat", sa.Double(), nullable=False),
+        sa.Column("center_lng", sa.Double(), nullable=False),
+        sa.Column("radius_m", sa.Integer(), nullable=False),
+        sa.Column("hint", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("radius_m > 0", name=op.f("ck_treat_caches_positive_radius")),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_treat_caches_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_treat_caches")),
+    )
+    op.create_index(op.f("ix_treat_caches_owner_id"), "treat_caches", ["owner_id"], unique=False)
+    op.create_table(
         "user_follows",
         sa.Column("follower_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -498,6 +528,29 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("auth_session_id", name=op.f("pk_push_tokens")),
         sa.UniqueConstraint("token", name=op.f("uq_push_tokens_token")),
+    )
+    op.create_table(
+        "treat_cache_finds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("cache_id", sa.Uuid(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("found_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["cache_id"],
+            ["treat_caches.id"],
+            name=op.f("fk_treat_cache_finds_cache_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_treat_cache_finds_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_treat_cache_finds")),
+        sa.UniqueConstraint(
+            "cache_id", "user_id", name=op.f("uq_treat_cache_finds_cache_id_user_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_treat_cache_finds_user_id"), "treat_cache_finds", ["user_id"], unique=False
     )
     op.create_table(
         "assessments",
@@ -1124,6 +1177,7 @@ def downgrade() -> None:
     op.drop_table("horse_follows")
     op.drop_table("competition_results")
     op.drop_table("assessments")
+    op.drop_table("treat_cache_finds")
     op.drop_table("push_tokens")
     op.drop_table("posts")
     op.drop_table("horses")
@@ -1131,6 +1185,8 @@ def downgrade() -> None:
     op.drop_table("challenge_participants")
     op.drop_table("challenge_clubs")
     op.drop_table("user_follows")
+    op.drop_table("treat_caches")
+    op.drop_table("treat_cache_tombstones")
     op.drop_table("session_tombstones")
     op.drop_table("reminder_runs")
     op.drop_table("photos")
