@@ -17,3 +17,5 @@ class AuthSession(Base):
     token_hash: Mapped[str] = mapped_column(unique=True)
     previous_token_hash: Mapped[str | None] = mapped_column(unique=True)
     expires_at: Mapped[datetime]
+    # Until then, this device may set a password once without the current one.
+    password_reset_expires_at: Mapped[datetime | None]

@@ -27,8 +27,31 @@ async def lock_auth_session(
     )
 
 
-async def delete_auth_session(db_session: AsyncSession, *, token_hash: str) -> None:
-    await db_session.execute(delete(AuthSession).where(_has_token(token_hash)))
+async def lock_user(db_session: AsyncSession, condition: ColumnElement[bool]) -> User | None:
+    """Reload the matching user. Every check or change of credentials holds this lock."""
+    return await db_session.scalar(
+        select(User)
+        .where(condition, User.deleted_at.is_(None))
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+
+
+async def delete_auth_session(db_session: AsyncSession, *, token_hash: str) -> UUID | None:
+    """Return the id of the user whose session was deleted."""
+    return await db_session.scalar(
+        delete(AuthSession).where(_has_token(token_hash)).returning(AuthSession.user_id)
+    )
+
+
+async def delete_user_auth_sessions(
+    db_session: AsyncSession, *, user_id: UUID, kept_id: UUID | None
+) -> None:
+    await db_session.execute(
+        delete(AuthSession).where(
+            AuthSession.user_id == user_id, AuthSession.id.is_distinct_from(kept_id)
+        )
+    )
 
 
 def _has_token(token_hash: str) -> ColumnElement[bool]:

@@ -35,6 +35,8 @@ class Account(UserSummary):
     """The caller's own data. `displayName` is null until the profile is set up."""
 
     email: str
+    is_email_verified: bool
+    has_password: bool
     language: Language
     time_zone: str
     default_visibility: Visibility

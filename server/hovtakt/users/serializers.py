@@ -19,6 +19,8 @@ def serialize_account(context: Context, user: User) -> Account:
     return Account(
         **dict(serialize_user_summary(context, user)),
         email=user.email,
+        is_email_verified=user.email_verified_at is not None,
+        has_password=user.password_hash is not None,
         language=user.language,
         time_zone=user.time_zone,
         default_visibility=user.default_visibility,

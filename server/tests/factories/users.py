@@ -12,6 +12,7 @@ PASSWORD_HASH = bcrypt_sha256.using(rounds=4).hash(PASSWORD)
 async def create_user(db_session, **overrides):
     defaults = {
         "email": f"{uuid4().hex}@example.com",
+        "email_verified_at": NOW,
         "password_hash": PASSWORD_HASH,
         "display_name": "Karin Berg",
         "language": Language.SWEDISH,

@@ -10,6 +10,27 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "email_links",
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "signIn",
+                "verification",
+                "passwordReset",
+                name="linkpurpose",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("code_hash", name=op.f("pk_email_links")),
+    )
+    op.create_index(op.f("ix_email_links_email"), "email_links", ["email"], unique=False)
+    op.create_table(
         "rate_limit_counters",
         sa.Column("key", sa.Text(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
@@ -43,6 +64,7 @@ def upgrade() -> None:
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("email_verified_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("password_hash", sa.Text(), nullable=True),
         sa.Column("display_name", sa.Text(), nullable=True),
         sa.Column(
@@ -113,6 +135,7 @@ def upgrade() -> None:
         sa.Column("token_hash", sa.Text(), nullable=False),
         sa.Column("previous_token_hash", sa.Text(), nullable=True),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("password_reset_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"
         ),
@@ -238,6 +261,29 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_events_organizer_id"), "events", ["organizer_id"], unique=False)
     op.create_index(op.f("ix_events_start_at_id"), "events", ["start_at", "id"], unique=False)
+    op.create_table(
+        "identities",
+        sa.Column(
+            "provider",
+            sa.Enum(
+                "apple",
+                "google",
+                name="identityprovider",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("refresh_token", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_identities_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("provider", "subject", "user_id", name=op.f("pk_identities")),
+    )
+    op.create_index(op.f("ix_identities_user_id"), "identities", ["user_id"], unique=False)
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -1191,6 +1237,7 @@ def downgrade() -> None:
     op.drop_table("reminder_runs")
     op.drop_table("photos")
     op.drop_table("notifications")
+    op.drop_table("identities")
     op.drop_table("events")
     op.drop_table("disabled_notification_categories")
     op.drop_table("challenges")
@@ -1200,3 +1247,4 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_table("stables")
     op.drop_table("rate_limit_counters")
+    op.drop_table("email_links")
