@@ -1,0 +1,99 @@
+import checkIcon from '@iconify-icons/mdi/check-circle';
+import locationIcon from '@iconify-icons/mdi/map-marker-outline';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { UserAvatar } from '../../components/Avatar';
+import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { WatermarkCard } from '../../components/challenges/WatermarkCard';
+import { EVENT_ICONS } from '../../components/events/eventIcons';
+import { isEventOpen } from '../../components/events/SignupButton';
+import { ListRow } from '../../components/ListRow';
+import { useToast } from '../../components/overlays/Toast';
+import { SectionTitle } from '../../components/SectionTitle';
+import { Column } from '../../components/Stack';
+import { useIsCompact } from '../../hooks/useIsCompact';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useServices } from '../../runtime/contexts';
+
+const MAP_SEARCH_URL = Platform.OS === 'ios' ? 'maps:?q=' : 'geo:0,0?q=';
+
+function StatusBanner({ event }) {
+  const { t } = useTranslation();
+  if (event.isCancelled) {
+    return <Banner tone="danger" message={t('events.cancelledBanner')} />;
+  }
+  if (event.isPast) {
+    return <Banner tone="accent" message={t('events.pastBanner')} />;
+  }
+  return event.isSignedUp ? (
+    <Banner tone="accent" icon={checkIcon} message={t('events.signedUpBanner')} />
+  ) : null;
+}
+
+export function EventOverview({ event }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isCompact = useIsCompact();
+  const { deepLinks } = useServices();
+  const { showToast } = useToast();
+  const { formatLongDate, formatNumber, formatTime } = useFormatters();
+  const { kind, title, description, startAt, location, organizer, participantCount } = event;
+
+  function handleLocationPress() {
+    deepLinks
+      .openUrl(MAP_SEARCH_URL + encodeURIComponent(location))
+      .catch(() => showToast(t('events.noMapApp'), { isError: true }));
+  }
+
+  return (
+    <>
+      <WatermarkCard icon={EVENT_ICONS[kind]} variant={isEventOpen(event) ? 'accent' : 'inverse'}>
+        <Column gap="xs">
+          <AppText variant="label" color="onFillSecondary">
+            {t(`events.kinds.${kind}`)}
+          </AppText>
+          <AppText role="heading" variant={isCompact ? 'heading' : 'title'} color="onFill">
+            {title}
+          </AppText>
+        </Column>
+        <Column>
+          <AppText variant="display" color="onFill">
+            {formatTime(startAt)}
+          </AppText>
+          <AppText variant="subheading" color="onFill">
+            {formatLongDate(startAt)}
+          </AppText>
+        </Column>
+      </WatermarkCard>
+      <StatusBanner event={event} />
+      <Card padding="rows">
+        <ListRow
+          icon={locationIcon}
+          title={location}
+          subtitle={t('events.openMap')}
+          onPress={handleLocationPress}
+        />
+        {organizer ? (
+          <ListRow
+            leading={<UserAvatar user={organizer} />}
+            title={organizer.displayName}
+            subtitle={t('events.organizer')}
+            onPress={() => navigation.push('RiderProfile', { userId: organizer.id })}
+          />
+        ) : null}
+      </Card>
+      {description ? (
+        <Card>
+          <AppText selectable>{description}</AppText>
+        </Card>
+      ) : null}
+      <SectionTitle title={t('events.participants')}>
+        <AppText variant="cardNumber">{formatNumber(participantCount)}</AppText>
+      </SectionTitle>
+    </>
+  );
+}
