@@ -1,11 +1,10 @@
 import barnIcon from '@iconify-icons/mdi/barn';
 import calendarIcon from '@iconify-icons/mdi/calendar-range-outline';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
-import { UserAvatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
+import { OrganizerRow } from '../../components/events/OrganizerRow';
 import { ListRow } from '../../components/ListRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Column } from '../../components/Stack';
@@ -13,7 +12,6 @@ import { useFormatters } from '../../i18n/useFormatters';
 
 export function AboutSection({ challenge: { description, startDate, endDate, clubs, organizer } }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatShortDate } = useFormatters();
   return (
     <>
@@ -31,14 +29,7 @@ export function AboutSection({ challenge: { description, startDate, endDate, clu
             title={t('challenges.about.clubCount', { count: clubs.length })}
             subtitle={clubs.map(club => club.name).join(', ')}
           />
-          {organizer ? (
-            <ListRow
-              leading={<UserAvatar user={organizer} />}
-              title={organizer.displayName}
-              subtitle={t('events.organizer')}
-              onPress={() => navigation.push('RiderProfile', { userId: organizer.id })}
-            />
-          ) : null}
+          <OrganizerRow organizer={organizer} />
         </Column>
       </Card>
     </>

@@ -1,16 +1,15 @@
 import checkIcon from '@iconify-icons/mdi/check-circle';
 import locationIcon from '@iconify-icons/mdi/map-marker-outline';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { UserAvatar } from '../../components/Avatar';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { WatermarkCard } from '../../components/challenges/WatermarkCard';
 import { EVENT_ICONS } from '../../components/events/eventIcons';
 import { isEventOpen } from '../../components/events/SignupButton';
+import { OrganizerRow } from '../../components/events/OrganizerRow';
 import { ListRow } from '../../components/ListRow';
 import { useToast } from '../../components/overlays/Toast';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -36,7 +35,6 @@ function StatusBanner({ event }) {
 
 export function EventOverview({ event }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isCompact = useIsCompact();
   const { deepLinks } = useServices();
   const { showToast } = useToast();
@@ -77,14 +75,7 @@ export function EventOverview({ event }) {
           subtitle={t('events.openMap')}
           onPress={handleLocationPress}
         />
-        {organizer ? (
-          <ListRow
-            leading={<UserAvatar user={organizer} />}
-            title={organizer.displayName}
-            subtitle={t('events.organizer')}
-            onPress={() => navigation.push('RiderProfile', { userId: organizer.id })}
-          />
-        ) : null}
+        <OrganizerRow organizer={organizer} />
       </Card>
       {description ? (
         <Card>
