@@ -35,6 +35,7 @@ export function WeekList({ week, today, canTick, isEditable, scrollRef, onAddIte
 
   function handleSaveError(error) {
     showErrorToast(error);
+    setDrag(null);
     setFailureCount(count => count + 1);
   }
 
