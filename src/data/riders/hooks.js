@@ -1,14 +1,7 @@
-import { PERSISTED_QUERY_OPTIONS } from '../queryCache';
 import { usePagedQuery } from '../queryHooks';
-import { queryKeys } from '../queryKeys';
-import { searchRiders } from './endpoints';
+import { buildRiderSearchQuery } from './queries';
 
-/** Other riders whose name contains `searchText`, ignoring case and accents. */
+/** Other riders whose name contains `searchText`. An empty text gives the user's contacts. */
 export function useRiderSearch(searchText) {
-  return usePagedQuery({
-    // The suggestions for an empty search are stored, so companions can be chosen without signal.
-    ...(searchText === '' && PERSISTED_QUERY_OPTIONS),
-    queryKey: queryKeys.userSearch(searchText),
-    request: (api, cursor) => searchRiders(api, { searchText, cursor }),
-  });
+  return usePagedQuery(buildRiderSearchQuery(searchText));
 }

@@ -4,40 +4,57 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FormError } from '../../components/forms/FormError';
-import { FormTextField } from '../../components/forms/FormTextField';
-import { buildTextRules } from '../../components/forms/validationRules';
+import { getProfileValues, ProfileFields } from '../../components/people/ProfileFields';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useUpdateMe } from '../../data/me/hooks';
+import { Column } from '../../components/Stack';
+import { useMe } from '../../data/me/hooks';
+import { useSaveProfile } from '../../data/people/useSaveProfile';
+import { useAppRuntime } from '../../runtime/contexts';
+import { createThemedStyles } from '../../theme';
 
 export function ProfileSetupScreen() {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({ defaultValues: { displayName: '' } });
-  const updateMe = useUpdateMe();
+  const styles = useStyles();
+  const { auth } = useAppRuntime();
+  const me = useMe().data;
+  const { control, formState, handleSubmit } = useForm({ defaultValues: getProfileValues(me) });
+  const saveProfile = useSaveProfile(formState.defaultValues);
 
   return (
     <Screen
-      header={<ScreenHeader title={t('account.profileSetup.title')} dismissal="none" />}
+      header={<ScreenHeader title={t('people.setup.title')} dismissal="none" />}
       footer={
         <>
-          <FormError error={updateMe.error} />
+          <FormError error={saveProfile.error} />
           <Button
-            label={t('account.profileSetup.action')}
-            isBusy={updateMe.isPending}
-            onPress={handleSubmit(values => updateMe.mutate(values))}
+            label={t('people.setup.submit')}
+            isBusy={saveProfile.isPending}
+            onPress={handleSubmit(values => saveProfile.mutate(values))}
           />
         </>
       }
     >
-      <AppText color="secondaryText">{t('account.profileSetup.message')}</AppText>
-      <FormTextField
-        control={control}
-        name="displayName"
-        label={t('account.displayName')}
-        rules={buildTextRules(t, { isRequired: true, maxLength: 100 })}
-        autoComplete="name"
-        autoCapitalize="words"
-      />
+      <AppText color="secondaryText" style={styles.message}>
+        {t('people.setup.message')}
+      </AppText>
+      <ProfileFields control={control} />
+      <Column style={styles.account}>
+        <AppText variant="secondary" align="center">
+          {t('people.setup.signedInAs', { email: me.email })}
+        </AppText>
+        <Button
+          variant="plain"
+          size="small"
+          label={t('people.setup.signOut')}
+          onPress={auth.signOut}
+        />
+      </Column>
     </Screen>
   );
 }
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  message: { paddingHorizontal: spacing.xs, marginBottom: spacing.xs },
+  account: { marginTop: 'auto', paddingTop: spacing.md },
+}));

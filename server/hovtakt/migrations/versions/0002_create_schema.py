@@ -1199,6 +1199,71 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("item_id", "user_id", name=op.f("pk_likes")),
     )
     op.create_index(op.f("ix_likes_user_id"), "likes", ["user_id"], unique=False)
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "item",
+                "comment",
+                "user",
+                name="reporttargettype",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "harassment",
+                "inappropriate",
+                "animal_welfare",
+                "spam",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("reported_text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=True),
+        sa.Column("comment_id", sa.Uuid(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "num_nonnulls(item_id, comment_id, user_id) = 1", name=op.f("ck_reports_one_target")
+        ),
+        sa.ForeignKeyConstraint(
+            ["comment_id"], ["comments.id"], name=op.f("fk_reports_comment_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["feed_items.id"], name=op.f("fk_reports_item_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_reports_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint(
+            "reporter_id",
+            "target_type",
+            "target_id",
+            name=op.f("uq_reports_reporter_id_target_type_target_id"),
+        ),
+    )
+    op.create_index(op.f("ix_reports_comment_id"), "reports", ["comment_id"], unique=False)
+    op.create_index(op.f("ix_reports_item_id"), "reports", ["item_id"], unique=False)
+    op.create_index(op.f("ix_reports_user_id"), "reports", ["user_id"], unique=False)
     op.create_foreign_key(
         op.f("fk_users_photo_id"), "users", "photos", ["photo_id"], ["id"], ondelete="SET NULL"
     )
@@ -1206,6 +1271,7 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_constraint(op.f("fk_users_photo_id"), "users", type_="foreignkey")
+    op.drop_table("reports")
     op.drop_table("likes")
     op.drop_table("comments")
     op.drop_table("challenge_entries")
