@@ -68,7 +68,7 @@ export const queryKeys = {
   challenges: ['challenges'],
   challengeList: filters => ['challenges', 'list', filters],
   challenge: challengeId => ['challenges', 'detail', challengeId],
-  leaderboard: (challengeId, kind) => ['challenges', 'leaderboard', challengeId, kind],
+  leaderboard: challengeId => ['challenges', 'leaderboard', challengeId],
   pendingTags: ['challenges', 'pendingTags'],
 
   awards: ['awards'],

@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
+import { AwardCelebration } from '../components/awards/AwardCelebration';
 import { NotificationBanner } from '../components/notifications/NotificationBanner';
 import { OverlayHost } from '../components/overlays/OverlayHost';
 import { useAppRuntime, UserRuntimeContext } from '../runtime/contexts';
@@ -30,6 +31,7 @@ export function RootNavigator() {
       <QueryClientProvider client={userRuntime.queryClient}>
         <OverlayHost>
           <SignedInNavigator />
+          <AwardCelebration />
           <NotificationBanner />
         </OverlayHost>
       </QueryClientProvider>

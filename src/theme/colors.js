@@ -3,6 +3,7 @@ const sharedColors = {
   /** Text and icons on the accent, on an inverse surface and on pictures. */
   onFill: '#FFFFFF',
   onFillSecondary: '#D6DBEA',
+  trackOnFill: 'rgba(255, 255, 255, 0.25)',
   onLightFill: '#1A1A1A',
   lightFill: '#FFFFFF',
   dangerFill: '#B91C1C',
