@@ -35,9 +35,11 @@ export const queryKeys = {
   userSessions: (userId, filters) => ['sessions', 'list', 'ofUser', userId, filters],
   weeklyStatistics: (horseId, weekStart) => ['sessions', 'weeklyStatistics', horseId, weekStart],
   horseProgress: (horseId, period) => ['sessions', 'progress', horseId, period],
+  gaitProfile: horseId => ['sessions', 'gaitProfile', horseId],
   gaitSamples: horseId => ['sessions', 'gaitSamples', horseId],
   previousProgramRuns: sessionId => ['sessions', 'previousProgramRuns', sessionId],
   track: sessionId => ['tracks', sessionId],
+  publicRoute: sessionId => ['tracks', sessionId, 'public'],
 
   plans: ['plans'],
   planCalendar: ['plans', 'calendar'],
