@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import Date, DateTime, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from hovtakt.challenges.distances import select_companion_rides
 from hovtakt.sessions.access import is_session_visible
 from hovtakt.sessions.models import TrainingSession
 
@@ -41,3 +42,18 @@ async def sum_sessions_by_week(
         .group_by(_WEEK_START)
     )
     return {week_start: SessionTotals._make(totals) for week_start, *totals in result}
+
+
+async def sum_companion_distance_by_day(
+    db_session: AsyncSession, *, viewer_id: UUID, horse_id: UUID, first_date: date, last_date: date
+) -> dict[date, int]:
+    """Total the metres of other riders' sessions that a tagged companion rode on the horse."""
+    rides = (
+        select_companion_rides(viewer_id=viewer_id, horse_id=horse_id)
+        .where(TrainingSession.local_date.between(first_date, last_date))
+        .subquery()
+    )
+    result = await db_session.execute(
+        select(rides.c.local_date, func.sum(rides.c.distance_m)).group_by(rides.c.local_date)
+    )
+    return dict(result.all())

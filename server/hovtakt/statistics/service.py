@@ -20,6 +20,13 @@ async def get_weekly_statistics(
     totals_by_week = await queries.sum_sessions_by_week(
         context.db_session, viewer_id=user.id, horse_id=horse_id, first_date=week_starts[0]
     )
+    companion_distances_m = await queries.sum_companion_distance_by_day(
+        context.db_session,
+        viewer_id=user.id,
+        horse_id=horse_id,
+        first_date=week_starts[0],
+        last_date=current_week_start + timedelta(days=6),
+    )
     weeks = [
         WeekTotals(
             week_start=week_start,
@@ -29,4 +36,6 @@ async def get_weekly_statistics(
         )
         for week_start in week_starts
     ]
+    for local_date, distance_m in companion_distances_m.items():
+        weeks[week_starts.index(get_week_start(local_date))].distance_m += distance_m
     return WeeklyStatistics(weeks=weeks)

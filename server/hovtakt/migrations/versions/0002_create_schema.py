@@ -654,6 +654,18 @@ def upgrade() -> None:
         op.f("ix_competition_results_horse_id"), "competition_results", ["horse_id"], unique=False
     )
     op.create_table(
+        "gait_calibration_resets",
+        sa.Column("horse_id", sa.Uuid(), nullable=False),
+        sa.Column("reset_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["horse_id"],
+            ["horses.id"],
+            name=op.f("fk_gait_calibration_resets_horse_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("horse_id", name=op.f("pk_gait_calibration_resets")),
+    )
+    op.create_table(
         "horse_follows",
         sa.Column("follower_id", sa.Uuid(), nullable=False),
         sa.Column("horse_id", sa.Uuid(), nullable=False),
@@ -827,6 +839,15 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_training_sessions")),
+    )
+    op.create_index(
+        "ix_training_sessions_gait_corrections",
+        "training_sessions",
+        ["horse_id", "started_at"],
+        unique=False,
+        postgresql_where=sa.text(
+            "sections @? '$[*] ? (@.userCorrected == true && @.gait != @.guessedGait)'"
+        ),
     )
     op.create_index(
         op.f("ix_training_sessions_horse_id_local_date"),
@@ -1287,6 +1308,7 @@ def downgrade() -> None:
     op.drop_table("post_photos")
     op.drop_table("horse_members")
     op.drop_table("horse_follows")
+    op.drop_table("gait_calibration_resets")
     op.drop_table("competition_results")
     op.drop_table("assessments")
     op.drop_table("treat_cache_finds")
