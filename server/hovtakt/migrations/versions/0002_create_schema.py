@@ -285,6 +285,37 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_identities_user_id"), "identities", ["user_id"], unique=False)
     op.create_table(
+        "live_shares",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("rider_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_position", postgresql.JSONB(), nullable=True),
+        sa.Column("silence_alert_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "end_reason",
+            sa.Enum(
+                "rideEnded",
+                "stopped",
+                name="liveendreason",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.CheckConstraint(
+            "end_reason IS NULL OR last_position IS NULL",
+            name=op.f("ck_live_shares_erased_after_end"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["rider_id"], ["users.id"], name=op.f("fk_live_shares_rider_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("pk_live_shares")),
+    )
+    op.create_index(op.f("ix_live_shares_rider_id"), "live_shares", ["rider_id"], unique=False)
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -544,6 +575,23 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_name": "gin_trgm_ops"},
     )
+    op.create_table(
+        "live_viewers",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("watched_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["live_shares.session_id"],
+            name=op.f("fk_live_viewers_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_live_viewers_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("session_id", "user_id", name=op.f("pk_live_viewers")),
+    )
+    op.create_index(op.f("ix_live_viewers_user_id"), "live_viewers", ["user_id"], unique=False)
     op.create_table(
         "posts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1314,6 +1362,7 @@ def downgrade() -> None:
     op.drop_table("treat_cache_finds")
     op.drop_table("push_tokens")
     op.drop_table("posts")
+    op.drop_table("live_viewers")
     op.drop_table("horses")
     op.drop_table("event_signups")
     op.drop_table("challenge_participants")
@@ -1325,6 +1374,7 @@ def downgrade() -> None:
     op.drop_table("reminder_runs")
     op.drop_table("photos")
     op.drop_table("notifications")
+    op.drop_table("live_shares")
     op.drop_table("identities")
     op.drop_table("events")
     op.drop_table("disabled_notification_categories")
