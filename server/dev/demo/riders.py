@@ -26,6 +26,7 @@ async def seed_riders(context: Context, community: Community) -> None:
     for key, (display_name, stable_key) in RIDERS.items():
         community.riders[key] = User(
             email=f"{key}@example.com",
+            email_verified_at=context.now,
             password_hash=password_hash,
             display_name=display_name,
             stable_id=community.stables[stable_key].id,
