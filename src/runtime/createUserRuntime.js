@@ -4,6 +4,7 @@ import { createProgramRunner } from '../classPrograms/createProgramRunner';
 import { openProgramSettings } from '../classPrograms/programSettings';
 import { createApiClient } from '../data/createApiClient';
 import { createNotificationReceiver } from '../data/notifications/createNotificationReceiver';
+import { prefetchPeople } from '../data/people/queries';
 import { openQueryCache } from '../data/queryCache';
 import { openSync } from '../data/sync/openSync';
 import { createRealtimeClient } from '../realtime/createRealtimeClient';
@@ -36,6 +37,7 @@ export async function createUserRuntime({ services, auth, i18n, userId }) {
   });
   const realtime = createRealtimeClient(core);
   const notificationReceiver = createNotificationReceiver({ ...core, realtime });
+  prefetchPeople(core);
 
   async function dispose() {
     notificationReceiver.dispose();

@@ -29,10 +29,10 @@ DEMO_STEPS = [
     seed_notifications,
     seed_events,
     seed_challenges,
+    seed_treat_caches,
     seed_awards,
     seed_posts,
     seed_engagement,
     seed_live_shares,
-    seed_treat_caches,
     seed_gait_calibration,
 ]
