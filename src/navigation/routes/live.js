@@ -1,1 +1,5 @@
-export const liveRoutes = [];
+import { LiveViewScreen } from '../../screens/LiveView/LiveViewScreen';
+
+export const liveRoutes = [
+  { name: 'LiveView', component: LiveViewScreen, path: 'live/:sessionId', isDark: true },
+];

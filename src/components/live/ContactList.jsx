@@ -1,0 +1,104 @@
+import contactsIcon from '@iconify-icons/mdi/account-multiple-plus-outline';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import fieldLimits from '../../data/fieldLimits.json';
+import { useRiderSearch } from '../../data/riders/hooks';
+import { useUserRuntime } from '../../runtime/contexts';
+import { UserAvatar } from '../Avatar';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { RowsSkeleton } from '../LoadingSkeleton';
+import { useToast } from '../overlays/Toast';
+import { QueryBoundary } from '../QueryBoundary';
+import { SwitchRow } from '../SwitchRow';
+import { useLiveShareState } from './useLiveShareState';
+
+const MAX_VIEWER_COUNT = fieldLimits.LiveShareUpdate.viewerIds.maxItems;
+
+const findById = (users, userId) => users.find(({ id }) => id === userId);
+
+/** Returns null while the server has confirmed nothing about the contact. */
+function getPresence({ status, viewerIds, watcherIds }, contactId) {
+  if (viewerIds && !viewerIds.includes(contactId)) {
+    return 'refused';
+  }
+  if (status !== 'live') {
+    return null;
+  }
+  return watcherIds.includes(contactId) ? 'watching' : 'away';
+}
+
+function ContactRow({ contact, isChosen, onChange }) {
+  const { t } = useTranslation();
+  const presence = useLiveShareState(state => getPresence(state, contact.id));
+  return (
+    <SwitchRow
+      leading={<UserAvatar user={contact} />}
+      title={contact.displayName}
+      subtitle={isChosen && presence ? t(`live.presence.${presence}`) : contact.stable?.name}
+      value={isChosen}
+      onChange={onChange}
+    />
+  );
+}
+
+/** The rider's contacts as switches. Those chosen when the list opened stay at the top. */
+export function ContactList() {
+  const { t } = useTranslation();
+  const { liveShare } = useUserRuntime();
+  const { showToast } = useToast();
+  const query = useRiderSearch('');
+  const chosenContacts = useLiveShareState(state => state.contacts);
+  const [pinnedContacts] = useState(chosenContacts);
+
+  function handleChange(contact, isChosen) {
+    if (!isChosen) {
+      liveShare.setContacts(chosenContacts.filter(({ id }) => id !== contact.id));
+    } else if (chosenContacts.length < MAX_VIEWER_COUNT) {
+      liveShare.setContacts([...chosenContacts, contact]);
+    } else {
+      showToast(t('sessions.riders.limit', { maxCount: MAX_VIEWER_COUNT }), { isError: true });
+    }
+  }
+
+  const renderRow = contact => (
+    <ContactRow
+      key={contact.id}
+      contact={contact}
+      isChosen={Boolean(findById(chosenContacts, contact.id))}
+      onChange={isChosen => handleChange(contact, isChosen)}
+    />
+  );
+
+  function renderOtherRows(contacts) {
+    if (contacts.length === 0 && pinnedContacts.length === 0) {
+      return (
+        <EmptyState
+          icon={contactsIcon}
+          title={t('live.sheet.noContacts.title')}
+          message={t('live.sheet.noContacts.message')}
+        />
+      );
+    }
+    return contacts.filter(({ id }) => !findById(pinnedContacts, id)).map(renderRow);
+  }
+
+  return (
+    <View>
+      {pinnedContacts.map(contact => renderRow(findById(query.data ?? [], contact.id) ?? contact))}
+      <QueryBoundary query={query} skeleton={<RowsSkeleton rowCount={3} />}>
+        {renderOtherRows}
+      </QueryBoundary>
+      {query.hasNextPage ? (
+        <Button
+          label={t('sessions.riders.showMore')}
+          variant="plain"
+          isBusy={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      ) : null}
+    </View>
+  );
+}

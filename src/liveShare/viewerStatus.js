@@ -1,0 +1,26 @@
+export const STALE_POSITION_MS = 30_000;
+
+/**
+ * Describes an active share that was received `elapsedMs` ago. Silence is attributed to the rider's
+ * phone only while the viewer's own is connected.
+ */
+export function getViewerStatus({ share, elapsedMs, isConnected }) {
+  const { position, silenceMs } = share;
+  const isStale = ageMs => ageMs + elapsedMs >= STALE_POSITION_MS;
+  if (!isConnected) {
+    return 'disconnected';
+  }
+  if (!position) {
+    return 'waiting';
+  }
+  if (isStale(silenceMs)) {
+    return 'signalLost';
+  }
+  if (isStale(position.ageMs)) {
+    return 'gpsLost';
+  }
+  if (position.isStationary) {
+    return 'stationary';
+  }
+  return position.isPaused ? 'paused' : 'riding';
+}
