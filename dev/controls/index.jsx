@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 import { createRoot } from 'react-dom/client';
 
+import { MailControls } from './MailControls';
 import { PhoneControls } from './PhoneControls';
 import { ProgramControls } from './ProgramControls';
 import { WatchControls } from './WatchControls';
@@ -13,6 +14,7 @@ function renderControls() {
     root.render(
       <Fragment key={performance.timeOrigin}>
         <PhoneControls {...preview} />
+        <MailControls {...preview} />
         <ProgramControls {...preview} />
         <WatchControls {...preview} />
       </Fragment>,

@@ -14,6 +14,7 @@ from hovtakt.gait_calibration.router import router as gait_calibration_router
 from hovtakt.health.router import router as health_router
 from hovtakt.horses.router import router as horses_router
 from hovtakt.identities.router import router as identities_router
+from hovtakt.live_shares.router import public_router as public_live_shares_router
 from hovtakt.live_shares.router import router as live_shares_router
 from hovtakt.media.router import public_router as public_media_router
 from hovtakt.media.router import router as media_router
@@ -63,6 +64,7 @@ ROUTERS = [
     engagement_router,
     reports_router,
     live_shares_router,
+    public_live_shares_router,
     treat_caches_router,
     identities_router,
     email_links_router,

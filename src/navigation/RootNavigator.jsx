@@ -21,9 +21,11 @@ export function RootNavigator() {
   }
   if (status === 'signedOut') {
     return (
-      <OverlayHost>
-        <SignedOutNavigator />
-      </OverlayHost>
+      <QueryClientProvider client={runtime.publicQueryClient}>
+        <OverlayHost>
+          <SignedOutNavigator />
+        </OverlayHost>
+      </QueryClientProvider>
     );
   }
   return (

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createAuth } from '../auth/createAuth';
 import { createApiClient } from '../data/createApiClient';
+import { createLanguagePreference } from '../data/me/createLanguagePreference';
 import { connectQueryManagers, createQueryClient } from '../data/queryCache';
 import { createI18n, selectLanguage } from '../i18n/createI18n';
 import { createPendingLink } from './createPendingLink';
@@ -13,6 +14,10 @@ import { createUserRuntime } from './createUserRuntime';
  */
 export function createAppRuntime(services) {
   const i18n = createI18n(selectLanguage(services.locale.getLanguageTags()));
+  const languagePreference = createLanguagePreference({
+    keyValueStorage: services.keyValueStorage,
+    i18n,
+  });
   const publicApi = createApiClient({ services });
   const auth = createAuth({ secureStorage: services.secureStorage, publicApi });
   const store = createStore(() => ({ status: 'starting', userRuntime: null }));
@@ -27,7 +32,8 @@ export function createAppRuntime(services) {
   async function switchUser() {
     await disposeUserRuntime();
     const { userId } = auth.store.getState();
-    const userRuntime = userId && (await createUserRuntime({ services, auth, i18n, userId }));
+    const userRuntime =
+      userId && (await createUserRuntime({ services, auth, i18n, languagePreference, userId }));
     store.setState({ status: userId ? 'signedIn' : 'signedOut', userRuntime });
   }
 
@@ -44,6 +50,7 @@ export function createAppRuntime(services) {
 
   /** Reads the keychain. An unreadable keychain gives `failed`, never a sign-out. */
   async function start() {
+    await languagePreference.restore();
     await auth.restore().catch(reportFailure);
     await lastTransition;
   }
@@ -54,6 +61,7 @@ export function createAppRuntime(services) {
   return {
     services,
     i18n,
+    languagePreference,
     publicApi,
     publicQueryClient: createQueryClient(),
     pendingLink: createPendingLink(services),

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { createProgramRunner } from '../classPrograms/createProgramRunner';
 import { openProgramSettings } from '../classPrograms/programSettings';
 import { createApiClient } from '../data/createApiClient';
+import { startLanguageSync } from '../data/me/startAccountFieldSync';
 import { createNotificationReceiver } from '../data/notifications/createNotificationReceiver';
 import { prefetchPeople } from '../data/people/queries';
 import { openQueryCache } from '../data/queryCache';
@@ -14,7 +15,7 @@ import { openReminders } from '../reminders/openReminders';
 import { createWatchRemote } from '../watch/createWatchRemote';
 
 /** Creates and connects the objects that live for as long as one user is signed in. */
-export async function createUserRuntime({ services, auth, i18n, userId }) {
+export async function createUserRuntime({ services, auth, i18n, languagePreference, userId }) {
   const tokenSource = auth.createTokenSource(userId);
   const api = createApiClient({ services, tokenSource });
   const queryCache = await openQueryCache({ keyValueStorage: services.keyValueStorage, userId });
@@ -37,9 +38,11 @@ export async function createUserRuntime({ services, auth, i18n, userId }) {
   });
   const realtime = createRealtimeClient(core);
   const notificationReceiver = createNotificationReceiver({ ...core, realtime });
+  const stopLanguageSync = startLanguageSync({ ...core, languagePreference });
   prefetchPeople(core);
 
   async function dispose() {
+    stopLanguageSync();
     notificationReceiver.dispose();
     realtime.dispose();
     watchRemote.dispose();

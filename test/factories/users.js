@@ -17,6 +17,8 @@ export const buildUser = overrides => ({
 export const buildMe = overrides => ({
   ...buildUser(),
   email: 'tove@example.com',
+  isEmailVerified: true,
+  hasPassword: true,
   stable: null,
   language: 'sv',
   timeZone: 'Europe/Stockholm',

@@ -6,7 +6,6 @@ from dev.demo.events import seed_events
 from dev.demo.follows import seed_follows
 from dev.demo.gait_calibration import seed_gait_calibration
 from dev.demo.horses import seed_horses
-from dev.demo.live_shares import seed_live_shares
 from dev.demo.merits import seed_merits
 from dev.demo.notifications import seed_notifications
 from dev.demo.plans import seed_plans
@@ -33,6 +32,5 @@ DEMO_STEPS = [
     seed_awards,
     seed_posts,
     seed_engagement,
-    seed_live_shares,
     seed_gait_calibration,
 ]

@@ -16,6 +16,7 @@ export function TextField({
   unit,
   trailing,
   style,
+  inputStyle,
   onBlur,
   ...props
 }) {
@@ -39,7 +40,7 @@ export function TextField({
           maxFontSizeMultiplier={2}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={[styles.input, props.multiline && styles.multilineInput]}
+          style={[styles.input, props.multiline && styles.multilineInput, inputStyle]}
           {...props}
         />
         {unit ? (

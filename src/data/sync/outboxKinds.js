@@ -1,10 +1,12 @@
 import { mediaOutboxKinds } from '../media/outboxKinds';
 import { planOutboxKinds } from '../plans/outboxKinds';
+import { postOutboxKinds } from '../posts/outboxKinds';
 import { sessionOutboxKinds } from '../sessions/outboxKinds';
 
 /** Every domain's entry kinds. Their names are stored on the phone, so a name never changes. */
 export const outboxKinds = {
   ...mediaOutboxKinds,
   ...planOutboxKinds,
+  ...postOutboxKinds,
   ...sessionOutboxKinds,
 };
