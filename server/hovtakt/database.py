@@ -71,6 +71,8 @@ def create_database_engine(database_url: PostgresDsn) -> AsyncEngine:
         pool_pre_ping=True,
         # Parameters hold addresses and coordinates, which must stay out of logged exceptions.
         hide_parameters=True,
+        # Compiling a statement with a high cost estimate takes far longer than running it.
+        connect_args={"server_settings": {"jit": "off"}},
     )
 
 

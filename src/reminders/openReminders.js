@@ -1,11 +1,11 @@
 import { focusManager, hashKey, QueryObserver } from '@tanstack/react-query';
 
+import { startAccountFieldSync } from '../data/me/startAccountFieldSync';
 import { applyPendingTicks } from '../data/plans/pendingTicks';
 import { PLAN_CALENDAR_QUERY, REMINDERS_QUERY } from '../data/plans/queries';
 import { queryKeys } from '../data/queryKeys';
 import { openReminderState } from './openReminderState';
 import { buildReminderSchedule } from './reminderSchedule';
-import { startTimeZoneSync } from './startTimeZoneSync';
 
 /** The data from which the server derives reminders. */
 const SOURCE_QUERY_KEYS = [queryKeys.planCalendar, queryKeys.ownHorses, queryKeys.me];
@@ -84,7 +84,11 @@ export async function openReminders({ outbox, ...core }) {
     observeQuery(REMINDERS_QUERY),
     outbox.store.subscribe(scheduleReminders),
     ...SOURCE_QUERY_KEYS.map(key => subscribeToDataChange(queryClient, key, refetchReminders)),
-    startTimeZoneSync(core),
+    startAccountFieldSync({
+      ...core,
+      field: 'timeZone',
+      getValue: () => core.services.locale.getTimeZone(),
+    }),
   ];
   scheduleReminders();
 
