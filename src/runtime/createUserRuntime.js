@@ -12,47 +12,49 @@ import { createRealtimeClient } from '../realtime/createRealtimeClient';
 import { createRecorder } from '../recording/createRecorder';
 import { createRideDraft } from '../recording/rideDraft';
 import { openReminders } from '../reminders/openReminders';
+import { createTreatCacheMonitor } from '../treatCaches/createTreatCacheMonitor';
 import { createWatchRemote } from '../watch/createWatchRemote';
 
 /** Creates and connects the objects that live for as long as one user is signed in. */
 export async function createUserRuntime({ services, auth, i18n, languagePreference, userId }) {
+  const disposables = [];
+
+  function addDisposable(disposable) {
+    disposables.unshift(disposable);
+    return disposable;
+  }
+
+  /** Disposes in reverse order of creation, so nothing outlives what it depends on. */
+  async function dispose() {
+    for (const disposable of disposables) {
+      await disposable.dispose();
+    }
+  }
+
   const tokenSource = auth.createTokenSource(userId);
   const api = createApiClient({ services, tokenSource });
-  const queryCache = await openQueryCache({ keyValueStorage: services.keyValueStorage, userId });
-  const core = { services, i18n, userId, tokenSource, api, queryClient: queryCache.queryClient };
+  const { keyValueStorage } = services;
+  const { queryClient } = addDisposable(await openQueryCache({ keyValueStorage, userId }));
+  const core = { services, i18n, userId, tokenSource, api, queryClient };
 
-  const recorder = createRecorder(core);
+  const recorder = addDisposable(createRecorder(core));
   await recorder.restore();
-  const sync = await openSync({ ...core, recorder });
-  const { sessionDefaults } = sync;
+  const sync = addDisposable(await openSync({ ...core, recorder }));
+  const { outbox, sessionDefaults } = sync;
   const programSettings = await openProgramSettings(core);
-  const reminders = await openReminders({ ...core, outbox: sync.outbox });
-  const programRunner = createProgramRunner({ ...core, recorder, programSettings });
-  const rideDraft = createRideDraft({ ...core, recorder, sessionDefaults, programSettings });
-  const watchRemote = createWatchRemote({
-    ...core,
-    appState: AppState,
-    recorder,
-    rideDraft,
-    programRunner,
-  });
-  const realtime = createRealtimeClient(core);
-  const notificationReceiver = createNotificationReceiver({ ...core, realtime });
-  const stopLanguageSync = startLanguageSync({ ...core, languagePreference });
-  prefetchPeople(core);
+  addDisposable(await openReminders({ ...core, outbox }));
 
-  async function dispose() {
-    stopLanguageSync();
-    notificationReceiver.dispose();
-    realtime.dispose();
-    watchRemote.dispose();
-    rideDraft.dispose();
-    programRunner.dispose();
-    await recorder.dispose();
-    await reminders.dispose();
-    await sync.dispose();
-    queryCache.dispose();
-  }
+  const realtime = addDisposable(createRealtimeClient(core));
+  const notificationReceiver = addDisposable(createNotificationReceiver({ ...core, realtime }));
+
+  const rideCore = { ...core, recorder, outbox, programSettings };
+  const programRunner = addDisposable(createProgramRunner(rideCore));
+  const rideDraft = addDisposable(createRideDraft({ ...rideCore, sessionDefaults }));
+  const treatCacheMonitor = addDisposable(createTreatCacheMonitor({ ...rideCore, programRunner }));
+  addDisposable(createWatchRemote({ ...rideCore, appState: AppState, rideDraft, programRunner }));
+
+  addDisposable({ dispose: startLanguageSync({ ...core, languagePreference }) });
+  prefetchPeople(core);
 
   return {
     ...core,
@@ -63,6 +65,7 @@ export async function createUserRuntime({ services, auth, i18n, languagePreferen
     programRunner,
     realtime,
     notificationReceiver,
+    treatCacheMonitor,
     dispose,
   };
 }

@@ -2,6 +2,7 @@ import { mediaOutboxKinds } from '../media/outboxKinds';
 import { planOutboxKinds } from '../plans/outboxKinds';
 import { postOutboxKinds } from '../posts/outboxKinds';
 import { sessionOutboxKinds } from '../sessions/outboxKinds';
+import { treatCacheOutboxKinds } from '../treatCaches/outboxKinds';
 
 /** Every domain's entry kinds. Their names are stored on the phone, so a name never changes. */
 export const outboxKinds = {
@@ -9,4 +10,5 @@ export const outboxKinds = {
   ...planOutboxKinds,
   ...postOutboxKinds,
   ...sessionOutboxKinds,
+  ...treatCacheOutboxKinds,
 };
