@@ -1,5 +1,6 @@
 import { createI18n } from '../../src/i18n/createI18n';
 import { API_URL, PREVIEW_URL } from './addresses';
+import { skipCelebrations } from './awards';
 
 const NOTCHED_INSETS = { top: 47, bottom: 34 };
 const STATUS_BAR_INSETS = { top: 20, bottom: 0 };
@@ -39,6 +40,7 @@ export async function createPhone(page, language) {
     /** Starts the app, signed in if `account` is given. */
     async launch(account) {
       if (account) {
+        await skipCelebrations(account);
         await page.addInitScript(
           keychain => {
             if (!sessionStorage.getItem('hasLaunched')) {
