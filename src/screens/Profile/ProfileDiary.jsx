@@ -1,6 +1,7 @@
 import diaryIcon from '@iconify-icons/mdi/notebook-outline';
 import { useTranslation } from 'react-i18next';
 
+import { AwardsPreview } from '../../components/awards/AwardsPreview';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryList } from '../../components/QueryList';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -22,6 +23,7 @@ export function ProfileDiary({ riderId, horses, emptyMessage, emptyAction, child
       header={
         <>
           {children}
+          <AwardsPreview userId={riderId} />
           {horses.length > 0 ? <HorseStrip horses={horses} /> : null}
           <SectionTitle title={t('people.diary.title')} />
         </>
