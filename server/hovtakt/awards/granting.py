@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from hovtakt.awards import queries
-from hovtakt.awards.milestones import MILESTONES
+from hovtakt.awards.milestones import MILESTONES, TREAT_CACHE_METRICS
 from hovtakt.awards.models import Award
 from hovtakt.context import Context
 from hovtakt.database import lock_id
@@ -29,7 +29,8 @@ async def revoke_session_awards(context: Context, training_session: TrainingSess
     user_id = training_session.rider_id
     _, reached_kinds = await _compare_milestones(context, user_id)
     for award in await queries.list_awards(context.db_session, user_id=user_id):
-        if award.kind not in reached_kinds:
+        is_session_award = MILESTONES[award.kind].metric not in TREAT_CACHE_METRICS
+        if is_session_award and award.kind not in reached_kinds:
             await withdraw_item(context, item_id=award.id)
             await context.db_session.delete(award)
 

@@ -13,6 +13,11 @@ class AwardMetric(StrEnum):
     TOLT_DURATION_S = "toltDurationS"
     CONSECUTIVE_WEEK_COUNT = "consecutiveWeekCount"
     PROGRAM_COUNT = "programCount"
+    HIDDEN_CACHE_COUNT = "hiddenCacheCount"
+    FOUND_CACHE_COUNT = "foundCacheCount"
+
+
+TREAT_CACHE_METRICS = {AwardMetric.HIDDEN_CACHE_COUNT, AwardMetric.FOUND_CACHE_COUNT}
 
 
 class AwardTier(StrEnum):
@@ -51,4 +56,7 @@ MILESTONES = {
     "programs_10": Milestone(AwardMetric.PROGRAM_COUNT, 10, AwardTier.SILVER),
     "programs_25": Milestone(AwardMetric.PROGRAM_COUNT, 25, AwardTier.GOLD),
     "programs_100": Milestone(AwardMetric.PROGRAM_COUNT, 100, AwardTier.COBALT),
+    "hidden_caches_1": Milestone(AwardMetric.HIDDEN_CACHE_COUNT, 1, AwardTier.BRONZE),
+    "found_caches_1": Milestone(AwardMetric.FOUND_CACHE_COUNT, 1, AwardTier.BRONZE),
+    "found_caches_10": Milestone(AwardMetric.FOUND_CACHE_COUNT, 10, AwardTier.GOLD),
 }

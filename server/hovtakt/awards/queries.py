@@ -10,6 +10,7 @@ from hovtakt.awards.milestones import AwardMetric
 from hovtakt.awards.models import Award
 from hovtakt.awards.streaks import count_longest_streak
 from hovtakt.sessions.models import TrainingSession
+from hovtakt.treat_caches.models import TreatCache, TreatCacheFind
 
 _USER_ID = bindparam("user_id", type_=Award.user_id.type)
 _WEEK_START = cast(func.date_trunc("week", cast(TrainingSession.local_date, DateTime)), Date)
@@ -19,6 +20,12 @@ _TOTALS = {
     AwardMetric.DISTANCE_M: func.sum(TrainingSession.distance_m),
     AwardMetric.TOLT_DURATION_S: func.sum(TrainingSession.tolt_duration_s),
     AwardMetric.PROGRAM_COUNT: func.sum(TrainingSession.completed_program_count),
+    AwardMetric.HIDDEN_CACHE_COUNT: (
+        select(func.count()).where(TreatCache.owner_id == _USER_ID).scalar_subquery()
+    ),
+    AwardMetric.FOUND_CACHE_COUNT: (
+        select(func.count()).where(TreatCacheFind.user_id == _USER_ID).scalar_subquery()
+    ),
 }
 
 # Built once, because it runs for every saved session.

@@ -1,4 +1,5 @@
 import { ChallengeDetailScreen } from '../../screens/ChallengeDetail/ChallengeDetailScreen';
+import { ChallengeFormScreen } from '../../screens/ChallengeForm/ChallengeFormScreen';
 import { ChallengesScreen } from '../../screens/Challenges/ChallengesScreen';
 import { ChallengeTagsScreen } from '../../screens/ChallengeTags/ChallengeTagsScreen';
 
@@ -10,6 +11,7 @@ export const challengeRoutes = [
     path: 'challenges/:challengeId',
     hasTabBar: true,
   },
+  { name: 'ChallengeForm', component: ChallengeFormScreen, isForm: true },
   {
     name: 'ChallengeTags',
     component: ChallengeTagsScreen,
