@@ -11,7 +11,6 @@ export const queryKeys = {
   horseFollowers: horseId => ['users', 'horseFollowers', horseId],
   horseFollowerCount: horseId => ['users', 'horseFollowerCount', horseId],
   blockedUsers: ['users', 'blocked'],
-  liveContacts: ['users', 'liveContacts'],
 
   followedIds: ['followedIds'],
   followingLists: ['following'],

@@ -8,6 +8,7 @@ import { createNotificationReceiver } from '../data/notifications/createNotifica
 import { prefetchPeople } from '../data/people/queries';
 import { openQueryCache } from '../data/queryCache';
 import { openSync } from '../data/sync/openSync';
+import { openLiveShare } from '../liveShare/openLiveShare';
 import { createRealtimeClient } from '../realtime/createRealtimeClient';
 import { createRecorder } from '../recording/createRecorder';
 import { createRideDraft } from '../recording/rideDraft';
@@ -51,6 +52,7 @@ export async function createUserRuntime({ services, auth, i18n, languagePreferen
   const programRunner = addDisposable(createProgramRunner(rideCore));
   const rideDraft = addDisposable(createRideDraft({ ...rideCore, sessionDefaults }));
   const treatCacheMonitor = addDisposable(createTreatCacheMonitor({ ...rideCore, programRunner }));
+  const liveShare = addDisposable(await openLiveShare({ ...rideCore, realtime }));
   addDisposable(createWatchRemote({ ...rideCore, appState: AppState, rideDraft, programRunner }));
 
   addDisposable({ dispose: startLanguageSync({ ...core, languagePreference }) });
@@ -66,6 +68,7 @@ export async function createUserRuntime({ services, auth, i18n, languagePreferen
     realtime,
     notificationReceiver,
     treatCacheMonitor,
+    liveShare,
     dispose,
   };
 }

@@ -1,3 +1,4 @@
+import { liveShareOutboxKinds } from '../liveShares/outboxKinds';
 import { mediaOutboxKinds } from '../media/outboxKinds';
 import { planOutboxKinds } from '../plans/outboxKinds';
 import { postOutboxKinds } from '../posts/outboxKinds';
@@ -6,6 +7,7 @@ import { treatCacheOutboxKinds } from '../treatCaches/outboxKinds';
 
 /** Every domain's entry kinds. Their names are stored on the phone, so a name never changes. */
 export const outboxKinds = {
+  ...liveShareOutboxKinds,
   ...mediaOutboxKinds,
   ...planOutboxKinds,
   ...postOutboxKinds,
