@@ -1,6 +1,7 @@
 from functools import partial
 from uuid import UUID
 
+from hovtakt.awards.granting import grant_awards
 from hovtakt.context import Context
 from hovtakt.database import lock_id
 from hovtakt.errors import ApiError, ConflictError, ForbiddenError, NotFoundError
@@ -52,6 +53,7 @@ async def create_cache(context: Context, *, user: User, body: TreatCacheCreate) 
     stored_cache = await context.db_session.get(TreatCache, body.id)
     if stored_cache is None:
         await _add_cache(context, user, body)
+        await grant_awards(context, user_id=user.id)
     elif stored_cache.owner_id != user.id:
         raise ConflictError(f"id {body.id} belongs to another user's treat cache")
     return await _get_cache_detail(context, user, body.id)
@@ -96,6 +98,7 @@ async def create_find(
         context.db_session, cache_id=cache_id, user_id=user.id, found_at=found_at
     )
     await notifications.send_find_notification(context, finder=user, cache=cache)
+    await grant_awards(context, user_id=user.id)
     return await _get_cache_detail(context, user, cache_id)
 
 
