@@ -5,6 +5,7 @@ from fastapi import FastAPI, Request
 from fastapi.middleware.cors import CORSMiddleware
 from pydantic import HttpUrl, PostgresDsn, SecretStr
 
+from dev.demo.live_rider import live_rider_router
 from dev.fake_identity_providers import FakeAppleGateway, FakeGoogleGateway
 from dev.fake_mailer import FakeMailer
 from dev.fake_push_gateway import FakePushGateway
@@ -49,6 +50,7 @@ async def list_sent_mails(request: Request) -> list[Mail]:
 
 def create_dev_app(settings: Settings) -> FastAPI:
     app = create_app(settings, create_fake_gateways(SystemClock()))
+    app.include_router(live_rider_router)
     app.add_api_route("/dev/mails", list_sent_mails)
     # Only the browser preview is subject to CORS.
     app.add_middleware(
