@@ -4,8 +4,9 @@ const UNAUTHORIZED_CLOSE_CODE = 4401;
 /**
  * Stands in for /live: pass `openSocket` as a service, and the services' fake `clock` here.
  * It accepts sockets, and answers `authenticate` and `ping`, when the clock next advances.
+ * `replies` maps other message types to a function that returns the answer, if there is one.
  */
-export function createFakeSocketServer({ clock, rejectedTokens = [] }) {
+export function createFakeSocketServer({ clock, rejectedTokens = [], replies = {} }) {
   const openSockets = new Set();
   const connectionUrls = [];
   const receivedMessages = [];
@@ -25,8 +26,12 @@ export function createFakeSocketServer({ clock, rejectedTokens = [] }) {
     clock.setTimeout(() => isReachable && openSockets.has(socket) && sendReply(), 0);
   }
 
-  function answerMessage(socket, { type, accessToken }) {
-    if (type === 'ping') {
+  function answerMessage(socket, message) {
+    const { type, accessToken } = message;
+    const reply = replies[type]?.(message);
+    if (reply) {
+      emitMessage(socket, reply);
+    } else if (type === 'ping') {
       emitMessage(socket, { type: 'pong' });
     } else if (rejectedTokens.includes(accessToken)) {
       closeSocket(socket, UNAUTHORIZED_CLOSE_CODE);

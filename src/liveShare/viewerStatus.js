@@ -2,12 +2,12 @@ export const STALE_POSITION_MS = 30_000;
 
 /**
  * Describes an active share that was received `elapsedMs` ago. Silence is attributed to the rider's
- * phone only while the viewer's own is connected.
+ * phone only if the server has recently confirmed it.
  */
 export function getViewerStatus({ share, elapsedMs, isConnected }) {
   const { position, silenceMs } = share;
   const isStale = ageMs => ageMs + elapsedMs >= STALE_POSITION_MS;
-  if (!isConnected) {
+  if (!isConnected || elapsedMs >= STALE_POSITION_MS) {
     return 'disconnected';
   }
   if (!position) {

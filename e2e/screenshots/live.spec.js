@@ -1,0 +1,151 @@
+import { randomUUID } from 'node:crypto';
+
+import { signInToDemoAccount } from '../support/accounts';
+import { API_URL } from '../support/addresses';
+import { test } from '../support/fixtures';
+import { createRiderWithContacts, startScriptedShare, toggleContact } from '../support/live';
+import { launchConnected } from '../support/notifications';
+import { launchWithHorse, rideLegs, startRide, waitUntilJournaled } from '../support/record';
+
+const LONG_NAME = 'Þórdís Aðalheiður Guðmundsdóttir';
+const LAST_POSITION = { lat: 59.92461, lng: 17.53982, distanceM: 6120, durationS: 2537 };
+
+const getShareSwitch = phone => phone.page.getByRole('switch', { name: phone.t('live.share') });
+
+async function launchViewer(phone) {
+  const { rider, contacts } = await createRiderWithContacts({
+    riderName: LONG_NAME,
+    contactNames: ['Maja Lund'],
+    language: phone.language,
+  });
+  const share = await startScriptedShare({ page: phone.page, rider, viewer: contacts[0] });
+  await launchConnected(phone, contacts[0]);
+  return share;
+}
+
+test('the rider shares a ride', async ({ phone, openPhone, captureScreen }) => {
+  const { t } = phone;
+  const { rider, contacts } = await createRiderWithContacts({
+    contactNames: ['Maja Lund', 'Oskar Sjöberg', LONG_NAME],
+    language: phone.language,
+  });
+  await phone.launch(rider);
+  await phone.openTab('Record');
+  await getShareSwitch(phone).click();
+  await toggleContact(phone, LONG_NAME);
+  await toggleContact(phone, 'Maja Lund');
+  await captureScreen('live-rider-contacts');
+  await phone.pressButton(t('live.sheet.start'));
+  await captureScreen('live-rider-setup');
+
+  await startRide(phone);
+  await rideLegs(phone);
+  const viewerPhone = await openPhone();
+  await viewerPhone.launch(contacts[0]);
+  await viewerPhone.getByText(t('live.strip.live')).click();
+  const pill = phone.getByText(t('live.pill.watched', { watcherCount: 1 }));
+  await pill.waitFor();
+  await captureScreen('live-rider-watched');
+  await pill.click();
+  await captureScreen('live-rider-viewers');
+  await phone.page.getByRole('dialog').getByLabel(t('common.close')).click();
+
+  await phone.configureSimulation({ hasSignal: false });
+  await phone.advanceRide({ durationS: 31 });
+  await phone.getByText(t('live.pill.noGps')).waitFor();
+  await captureScreen('live-rider-no-gps');
+  await phone.configureSimulation({ hasSignal: true });
+  await phone.advanceRide({ durationS: 5 });
+  await phone.setOnline(false);
+  await phone.getByText(t('live.pill.failing')).waitFor();
+  await captureScreen('live-rider-failing');
+
+  await waitUntilJournaled(phone, { userId: rider.id, durationS: 150 });
+  await phone.restart();
+  await phone.getByText(t('live.notices.interrupted')).waitFor();
+  await captureScreen('live-rider-interrupted');
+});
+
+test('the rider has no contacts', async ({ phone, captureScreen }) => {
+  await launchWithHorse(phone);
+  await phone.openTab('Record');
+  await phone.chooseOption(phone.t('record.setup.modes.program'));
+  await startRide(phone);
+  await captureScreen('live-rider-program');
+  await getShareSwitch(phone).click();
+  await captureScreen('live-rider-no-contacts');
+});
+
+test('the demo ride', async ({ phone, captureScreen }) => {
+  await phone.launch(await signInToDemoAccount());
+  await phone.getByText(phone.t('live.strip.live')).click();
+  await phone.getByText(phone.t('live.view.justNow')).waitFor();
+  await captureScreen('live-view-demo');
+});
+
+test('the states of a ride', async ({ phone, captureScreen }) => {
+  const { page, t } = phone;
+  const { sessionId, sendPosition, endShare } = await launchViewer(phone);
+  async function captureStatus(status, name = status) {
+    await phone.getByText(t(`live.view.status.${status}`)).waitFor();
+    await captureScreen(`live-view-${name}`);
+  }
+
+  await phone.openLink(`live/${sessionId}`);
+  await captureStatus('waiting');
+  for (let index = 12; index >= 0; index -= 1) {
+    const lat = LAST_POSITION.lat - index * 0.0002 - Math.sin(index / 2) * 0.0005;
+    await sendPosition({ ...LAST_POSITION, lat, lng: LAST_POSITION.lng - index * 0.0008 });
+  }
+  await captureStatus('riding');
+  await sendPosition({ ...LAST_POSITION, isPaused: true });
+  await captureStatus('paused');
+  await sendPosition({ ...LAST_POSITION, ageMs: 120_000 });
+  await captureStatus('gpsLost', 'gps-lost');
+  await phone.setOnline(false);
+  await captureStatus('disconnected');
+
+  // The server's clock cannot be moved, so the silence is added to its response.
+  const shareUrl = `${API_URL}/live-shares/${sessionId}`;
+  await page.route(shareUrl, async route => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), silenceMs: 120_000 } });
+  });
+  await phone.setOnline(true);
+  await captureStatus('signalLost', 'signal-lost');
+  await page.unroute(shareUrl);
+
+  await sendPosition({ ...LAST_POSITION, standstillS: 300 });
+  await captureStatus('stationary', 'alert');
+  await phone.pressButton(t('notifications.closeBanner'));
+  await captureStatus('stationary');
+  await phone.pressButton(t('common.back'));
+  await phone.getByText(t('live.strip.standstill')).waitFor();
+  await captureScreen('live-strip-standstill');
+
+  await phone.getByText(t('live.strip.standstill')).click();
+  await endShare('rideEnded');
+  await phone.pressButton(t('notifications.closeBanner'));
+  await captureScreen('live-view-ended');
+});
+
+test('a ride that cannot be shown', async ({ phone, captureScreen }) => {
+  const { sessionId, endShare } = await launchViewer(phone);
+  async function captureLink(name, titleKey, linkedId = randomUUID()) {
+    await phone.openLink(`live/${linkedId}`);
+    await phone.getByText(phone.t(titleKey)).waitFor();
+    await captureScreen(`live-view-${name}`);
+  }
+
+  await endShare('stopped');
+  await phone.pressButton(phone.t('notifications.closeBanner'));
+  await captureLink('stopped', 'live.view.stopped.title', sessionId);
+  await captureLink('unavailable', 'live.view.unavailable.title');
+  await phone.failRequests('/live-shares/*');
+  await captureLink('error', 'common.errorStates.failure.title');
+  await phone.stallRequests('/live-shares/*');
+  await phone.openLink(`live/${randomUUID()}`);
+  await captureScreen('live-view-loading', { isLoading: true });
+  await phone.setOnline(false);
+  await captureLink('offline', 'common.errorStates.offline.title');
+});
