@@ -68,12 +68,29 @@ test('the rider shares a ride', async ({ phone, openPhone, captureScreen }) => {
 
 test('the rider has no contacts', async ({ phone, captureScreen }) => {
   await launchWithHorse(phone);
+  await startRide(phone);
+  await phone.pressButton(phone.t('live.pill.off'));
+  await captureScreen('live-rider-no-contacts');
+});
+
+test('a class program whose only viewer blocks the rider', async ({ phone, captureScreen }) => {
+  const { rider, contacts } = await createRiderWithContacts({
+    contactNames: ['Maja Lund'],
+    language: phone.language,
+  });
+  await phone.launch(rider);
   await phone.openTab('Record');
   await phone.chooseOption(phone.t('record.setup.modes.program'));
-  await startRide(phone);
-  await captureScreen('live-rider-program');
   await getShareSwitch(phone).click();
-  await captureScreen('live-rider-no-contacts');
+  await toggleContact(phone, 'Maja Lund');
+  await phone.pressButton(phone.t('live.sheet.start'));
+  await startRide(phone);
+  await phone.getByText(phone.t('live.pill.live')).waitFor();
+  await captureScreen('live-rider-program');
+
+  await contacts[0].api.put(`/me/blocks/${rider.id}`);
+  await phone.pressButton(phone.t('live.pill.noViewers'));
+  await captureScreen('live-rider-no-viewers');
 });
 
 test('the demo ride', async ({ phone, captureScreen }) => {

@@ -6,15 +6,25 @@ import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
 /** A status on top of a map. With `onPress` it is a button. */
-export function MapPill({ icon, iconColor = 'onFill', label, style, ...props }) {
+export function MapPill({
+  icon,
+  iconColor = 'onFill',
+  label,
+  isIconOnly = false,
+  style,
+  ...props
+}) {
   const styles = useStyles();
   const Container = props.onPress ? Touchable : View;
+  const iconOnlyProps = isIconOnly && { accessible: true, role: 'img', 'aria-label': label };
   return (
-    <Container style={[styles.pill, style]} {...props}>
+    <Container style={[styles.pill, style]} {...iconOnlyProps} {...props}>
       <Icon icon={icon} size={18} color={iconColor} />
-      <AppText variant="control" color="onFill" numberOfLines={1} style={styles.label}>
-        {label}
-      </AppText>
+      {isIconOnly ? null : (
+        <AppText variant="control" color="onFill" numberOfLines={1} style={styles.label}>
+          {label}
+        </AppText>
+      )}
     </Container>
   );
 }

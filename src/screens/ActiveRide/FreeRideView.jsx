@@ -1,12 +1,16 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LiveShareNotice } from '../../components/live/LiveShareNotice';
+import { LiveSharePill } from '../../components/live/LiveSharePill';
 import { MinimizeRideButton } from '../../components/ride/MinimizeRideButton';
 import { RideControls } from '../../components/ride/RideControls';
 import { RideMap } from '../../components/ride/RideMap';
 import { RideNotices } from '../../components/ride/RideNotices';
 import { Screen } from '../../components/Screen';
 import { Column, Row } from '../../components/Stack';
+import { RideCacheControls } from '../../components/treatCaches/RideCacheControls';
+import { useRideCacheCircles } from '../../components/treatCaches/useRideCacheCircles';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { createThemedStyles, useTheme } from '../../theme';
 import { GpsPill } from './GpsPill';
@@ -18,9 +22,10 @@ export function FreeRideView() {
   const { radii, sizes, spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompact();
+  const cacheCircles = useRideCacheCircles();
   const mapPadding = {
     top: insets.top + sizes.target + spacing.xxxl,
-    bottom: radii.hero + spacing.xxl,
+    bottom: radii.hero + spacing.xxl + (isCompact ? 0 : sizes.saddleTarget + spacing.xxl),
     left: spacing.xxxl,
     right: spacing.xxxl,
   };
@@ -28,13 +33,16 @@ export function FreeRideView() {
   return (
     <Screen layout="fill" isUnderStatusBar>
       <View style={styles.mapArea}>
-        <RideMap padding={mapPadding} />
+        <RideMap padding={mapPadding} circles={cacheCircles} />
+        <RideCacheControls style={styles.cacheControls} />
         <Column gap="sm" style={[styles.mapOverlay, { top: insets.top + spacing.sm }]}>
           <Row gap="sm">
             <MinimizeRideButton />
             <GpsPill />
+            <LiveSharePill />
           </Row>
           <RideNotices />
+          {isCompact ? null : <LiveShareNotice />}
         </Column>
       </View>
       <Column
@@ -51,6 +59,12 @@ export function FreeRideView() {
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   mapArea: { flex: 1, marginBottom: -radii.hero },
   mapOverlay: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+  cacheControls: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    bottom: radii.hero + spacing.sm,
+  },
   panel: {
     padding: spacing.xl,
     borderTopLeftRadius: radii.hero,

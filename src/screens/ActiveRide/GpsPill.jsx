@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MapPill } from '../../components/ride/MapPill';
 import { useRecorderState } from '../../components/ride/useRecorderState';
+import { useIsCompact } from '../../hooks/useIsCompact';
 
 const APPEARANCES = {
   searching: { icon: searchingIcon, iconColor: 'secondaryText' },
@@ -15,9 +16,16 @@ const APPEARANCES = {
 
 export function GpsPill() {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const gpsQuality = useRecorderState(state => state.gpsQuality);
   if (gpsQuality === 'off') {
     return null;
   }
-  return <MapPill label={t(`record.gps.${gpsQuality}`)} {...APPEARANCES[gpsQuality]} />;
+  return (
+    <MapPill
+      isIconOnly={isCompact}
+      label={t(`record.gps.${gpsQuality}`)}
+      {...APPEARANCES[gpsQuality]}
+    />
+  );
 }

@@ -3,6 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { LiveShareNotice } from '../../components/live/LiveShareNotice';
+import { LiveShareRow } from '../../components/live/LiveShareRow';
+import { useLiveShareState } from '../../components/live/useLiveShareState';
 import { RideNotices } from '../../components/ride/RideNotices';
 import { useRecorderState } from '../../components/ride/useRecorderState';
 import { useResumeRide } from '../../components/ride/useResumeRide';
@@ -51,6 +55,7 @@ export function CurrentRideView() {
   const horseName = useRideHorseName();
   const stage = useRecorderState(getRideStage);
   const endReason = useRecorderState(state => state.endReason);
+  const isShared = useLiveShareState(state => state.sessionId !== null);
   const isEnded = stage === 'ended';
 
   const footer = isEnded ? (
@@ -75,6 +80,12 @@ export function CurrentRideView() {
           <RideNotices />
           {isEnded ? (
             <Banner tone="accent" message={t(`record.unsaved.reasons.${endReason}`)} />
+          ) : null}
+          <LiveShareNotice />
+          {isShared || !isEnded ? (
+            <Card padding="rows">
+              <LiveShareRow />
+            </Card>
           ) : null}
           <CurrentRideCard />
         </>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
 import { HorsePicker } from '../../components/horses/HorsePicker';
+import { LiveShareRow } from '../../components/live/LiveShareRow';
 import { ProgramRow } from '../../components/programs/ProgramRow';
 import { SegmentedPicker } from '../../components/SegmentedPicker';
 import { CompanionsRow } from './CompanionsRow';
@@ -27,6 +28,7 @@ export function RideChoiceFields({ horses, choices, onChange }) {
       />
       <Card padding="rows">
         {choices.mode === 'program' ? <ProgramRow /> : null}
+        <LiveShareRow />
         <CompanionsRow
           value={choices.companions}
           onChange={companions => onChange({ companions })}
