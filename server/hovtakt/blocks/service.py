@@ -6,6 +6,7 @@ from sqlalchemy import delete, select
 from hovtakt.blocks.models import Block
 from hovtakt.context import Context
 from hovtakt.follows.service import lock_user_pair, remove_follower
+from hovtakt.live_shares.viewers import remove_mutual_viewers
 from hovtakt.pagination import Page, PageRequest, fetch_page
 from hovtakt.users.models import User
 from hovtakt.users.queries import USER_NAME_KEYSET, USER_SUMMARY_OPTIONS
@@ -22,6 +23,7 @@ async def block_user(context: Context, *, user: User, blocked_id: UUID) -> None:
     context.db_session.add(Block(blocker_id=user.id, blocked_id=blocked_id, created_at=context.now))
     await remove_follower(context, rider_id=user.id, follower_id=blocked_id)
     await remove_follower(context, rider_id=blocked_id, follower_id=user.id)
+    await remove_mutual_viewers(context, user_id=user.id, other_user_id=blocked_id)
 
 
 async def unblock_user(context: Context, *, user: User, blocked_id: UUID) -> None:

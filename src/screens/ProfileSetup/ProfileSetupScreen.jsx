@@ -18,7 +18,9 @@ export function ProfileSetupScreen() {
   const styles = useStyles();
   const { auth } = useAppRuntime();
   const me = useMe().data;
-  const { control, formState, handleSubmit } = useForm({ defaultValues: getProfileValues(me) });
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: getProfileValues({ ...me, displayName: auth.store.getState().suggestedName }),
+  });
   const saveProfile = useSaveProfile(formState.defaultValues);
 
   return (
