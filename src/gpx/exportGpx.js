@@ -1,8 +1,9 @@
 import dayjs from 'dayjs';
-import { XMLBuilder } from 'fast-xml-parser';
+import XMLBuilder from 'fast-xml-builder';
 
 import { MAX_STANDING_SPEED_MS } from '../recording/fixFilter';
 import { COORDINATE_PRECISION, decodeTrack } from '../recording/trackCodec';
+import { getUserStoragePath } from '../runtime/userStorage';
 
 const GPX_MIME_TYPE = 'application/gpx+xml';
 const ROOT_ATTRIBUTES = {
@@ -78,7 +79,7 @@ export function buildGpx({ session, userId, title }) {
 /** Opens the share sheet with the ride as a GPX file. Only the latest export stays on the phone. */
 export async function shareGpx({ services, session, userId, title }) {
   const { fileStorage, shareSheet } = services;
-  const directory = `users/${userId}/gpx`;
+  const directory = getUserStoragePath(userId, 'gpx');
   const fileName = `hovtakt-${dayjs(session.startedAt).format('YYYY-MM-DD-HHmm')}.gpx`;
   const path = `${directory}/${fileName}`;
   await fileStorage.remove(directory);

@@ -1,35 +1,32 @@
-import { XMLParser } from 'fast-xml-parser';
+import { parseXml } from '@rgrove/parse-xml';
 
 import { isValidCoordinate } from '../geometry/coordinates';
 import { GpxError } from './GpxError';
 
-const LIST_TAGS = ['trk', 'trkseg', 'trkpt'];
+const MAX_NAME_LENGTH = 200;
 const TIME_PATTERN =
   /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d)(?:[.,](\d+))?(?:Z|([+-]\d\d):?(\d\d)?)?$/i;
 // Route planners and devices without a clock count from 1970 or earlier.
 const MIN_TIMESTAMP_MS = Date.UTC(2000, 0, 1);
 
-const parser = new XMLParser({
-  ignoreAttributes: false,
-  removeNSPrefix: true,
-  parseTagValue: false,
-  // Also enables numeric character references such as &#246;.
-  htmlEntities: true,
-  isArray: tagName => LIST_TAGS.includes(tagName),
-});
+// Exporters choose their own namespace prefixes, and do not always declare them.
+const getLocalName = name => name.slice(name.indexOf(':') + 1);
 
-function readText(node) {
-  const text = node?.['#text'] ?? node;
-  return typeof text === 'string' && text.trim() !== '' ? text.trim() : null;
+function listChildren(node, localName) {
+  return node.children.filter(child => child.name && getLocalName(child.name) === localName);
 }
 
-function readNumber(node) {
-  return Number(readText(node) ?? NaN);
+function findDescendant(node, ...path) {
+  return path.reduce((parent, localName) => parent && listChildren(parent, localName)[0], node);
 }
+
+const readText = (node, ...path) => findDescendant(node, ...path)?.text.trim() || null;
+
+const parseNumber = text => Number(text?.trim() || NaN);
 
 /** Rewrites the time in the one format that every engine must parse. GPX times default to UTC. */
-function readTimestamp(node) {
-  const match = TIME_PATTERN.exec(readText(node) ?? '');
+function parseTimestamp(text) {
+  const match = TIME_PATTERN.exec(text ?? '');
   if (!match) {
     return NaN;
   }
@@ -40,25 +37,35 @@ function readTimestamp(node) {
 
 function readPoint(node) {
   return {
-    lat: readNumber(node['@_lat']),
-    lng: readNumber(node['@_lon']),
-    timestampMs: readTimestamp(node.time),
-    speedMs: readNumber(node.speed ?? node.extensions?.TrackPointExtension?.speed),
+    lat: parseNumber(node.attributes.lat),
+    lng: parseNumber(node.attributes.lon),
+    timestampMs: parseTimestamp(readText(node, 'time')),
+    speedMs: parseNumber(
+      readText(node, 'speed') ?? readText(node, 'extensions', 'TrackPointExtension', 'speed'),
+    ),
   };
 }
 
+function readName(root) {
+  const name =
+    readText(root, 'trk', 'name') ?? readText(root, 'metadata', 'name') ?? readText(root, 'name');
+  // By code point, because the server refuses half a surrogate pair.
+  return name && [...name].slice(0, MAX_NAME_LENGTH).join('');
+}
+
 function readRoot(text) {
-  let document;
+  let root;
   try {
-    // trimStart also removes a byte order mark.
-    document = parser.parse(text.trimStart(), true);
+    // trimStart also removes a byte order mark. Names can hold HTML entities such as &nbsp;.
+    root = parseXml(text.trimStart(), { ignoreUndefinedEntities: true }).root;
   } catch (error) {
-    throw new GpxError('notGpx', `the file is not well-formed XML: ${error.message}`);
+    const [cause] = error.message.split('\n');
+    throw new GpxError('notGpx', `the file is not well-formed XML: ${cause}`);
   }
-  if (document.gpx === undefined) {
-    throw new GpxError('notGpx', 'the root element is not <gpx>');
+  if (getLocalName(root.name) !== 'gpx') {
+    throw new GpxError('notGpx', `the root element must be <gpx>, got <${root.name}>`);
   }
-  return document.gpx;
+  return root;
 }
 
 /** Orders points and segments by time, and drops what an earlier segment already covers. */
@@ -86,12 +93,11 @@ function orderSegments(segments) {
  */
 export function parseGpx(text) {
   const root = readRoot(text);
-  const tracks = root.trk ?? [];
-  const allSegments = tracks
-    .flatMap(track => track.trkseg ?? [])
-    .map(segment => (segment.trkpt ?? []).map(readPoint).filter(isValidCoordinate));
+  const allSegments = listChildren(root, 'trk')
+    .flatMap(track => listChildren(track, 'trkseg'))
+    .map(segment => listChildren(segment, 'trkpt').map(readPoint).filter(isValidCoordinate));
   const pointCount = allSegments.flat().length;
-  if (pointCount === 0 && root.rte === undefined) {
+  if (pointCount === 0 && !findDescendant(root, 'rte')) {
     throw new GpxError('noTrack', 'the file has no track');
   }
 
@@ -106,10 +112,10 @@ export function parseGpx(text) {
     );
   }
 
-  const sourceNode = tracks[0].extensions?.session;
+  const source = findDescendant(root, 'trk', 'extensions', 'session')?.attributes;
   return {
-    name: readText(tracks[0].name) ?? readText(root.metadata?.name) ?? readText(root.name),
-    source: { sessionId: sourceNode?.['@_id'], riderId: sourceNode?.['@_riderId'] },
+    name: readName(root),
+    source: { sessionId: source?.id, riderId: source?.riderId },
     segments,
     untimedPointCount: pointCount - timedSegments.flat().length,
   };

@@ -8,6 +8,7 @@ from hovtakt.errors import NotFoundError
 from hovtakt.horses.service import require_visible_horse
 from hovtakt.pagination import Page, PageRequest, fetch_page
 from hovtakt.sessions import queries
+from hovtakt.sessions.diary_filters import DiaryFilters
 from hovtakt.sessions.schemas import SessionDetail, SessionSummary
 from hovtakt.sessions.serializers import serialize_session_detail, serialize_session_summary
 from hovtakt.users.models import User
@@ -28,11 +29,11 @@ async def get_session(context: Context, *, user: User, session_id: UUID) -> Sess
 
 
 async def list_horse_sessions(
-    context: Context, *, user: User, horse_id: UUID, page: PageRequest
+    context: Context, *, user: User, horse_id: UUID, filters: DiaryFilters, page: PageRequest
 ) -> Page[SessionSummary]:
     await require_visible_horse(context, user=user, horse_id=horse_id)
     statement = queries.select_horse_sessions(viewer_id=user.id, horse_id=horse_id)
-    return await _fetch_diary_page(context, statement, page)
+    return await _fetch_diary_page(context, statement.where(*filters.build_conditions()), page)
 
 
 async def list_rider_sessions(

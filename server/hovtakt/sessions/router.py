@@ -3,6 +3,8 @@ from hovtakt.dependencies import PathId, RequestContext
 from hovtakt.error_responses import describe_errors
 from hovtakt.pagination import Page, PageQuery
 from hovtakt.sessions import diary, service
+from hovtakt.sessions.diary_filters import DiaryFilterQuery
+from hovtakt.sessions.id_status import SessionIdStatus, get_id_status
 from hovtakt.sessions.schemas import (
     SectionsUpdate,
     SessionCreate,
@@ -29,6 +31,14 @@ async def get_session(
     context: RequestContext, user: CurrentUser, session_id: PathId
 ) -> SessionDetail:
     return await diary.get_session(context, user=user, session_id=session_id)
+
+
+@router.get("/sessions/{id}/status")
+async def get_session_id_status(
+    context: RequestContext, user: CurrentUser, session_id: PathId
+) -> SessionIdStatus:
+    """Tell whether the caller has saved or deleted a session with this id."""
+    return await get_id_status(context, user=user, session_id=session_id)
 
 
 @router.patch("/sessions/{id}")
@@ -67,9 +77,15 @@ async def delete_session(context: RequestContext, user: CurrentUser, session_id:
 
 @router.get("/horses/{id}/sessions")
 async def list_horse_sessions(
-    context: RequestContext, user: CurrentUser, horse_id: PathId, page: PageQuery
+    context: RequestContext,
+    user: CurrentUser,
+    horse_id: PathId,
+    filters: DiaryFilterQuery,
+    page: PageQuery,
 ) -> Page[SessionSummary]:
-    return await diary.list_horse_sessions(context, user=user, horse_id=horse_id, page=page)
+    return await diary.list_horse_sessions(
+        context, user=user, horse_id=horse_id, filters=filters, page=page
+    )
 
 
 @router.get("/users/{id}/sessions")

@@ -1,6 +1,7 @@
 from hovtakt.auth.dependencies import CurrentUser, create_authenticated_router
 from hovtakt.dependencies import PathId, RequestContext
 from hovtakt.tracks import service
+from hovtakt.tracks.public_route import PublicRoute, get_public_route
 from hovtakt.tracks.schemas import VisibleTrack
 
 router = create_authenticated_router("sessions")
@@ -9,3 +10,11 @@ router = create_authenticated_router("sessions")
 @router.get("/sessions/{id}/track")
 async def get_track(context: RequestContext, user: CurrentUser, session_id: PathId) -> VisibleTrack:
     return await service.get_track(context, user=user, session_id=session_id)
+
+
+@router.get("/sessions/{id}/public-route")
+async def get_session_public_route(
+    context: RequestContext, user: CurrentUser, session_id: PathId
+) -> PublicRoute:
+    """Return the route preview as a non-member sees it, whoever the caller is."""
+    return await get_public_route(context, user=user, session_id=session_id)

@@ -1,3 +1,4 @@
+import { cacheSessionItem, removeCachedItem, updateCachedItem } from '../feed/cacheUpdates';
 import { cacheTicks } from '../plans/pendingTicks';
 import { queryKeys } from '../queryKeys';
 import { compareSessions } from './pendingSessions';
@@ -61,12 +62,14 @@ export async function cacheCreatedSession(queryClient, { body, overview }, sessi
       pageIndex === 0 ? [...items, toSummary(session)].sort(compareSessions) : items,
     );
   }
+  cacheSessionItem(queryClient, toSummary(session));
 }
 
 export async function cacheEditedSession(queryClient, payload, session) {
   await cancelOutdatedQueries(queryClient, session.id);
   queryClient.setQueryData(queryKeys.session(session.id), session);
   updateDiaryRows(queryClient, session.id, () => toSummary(session));
+  cacheSessionItem(queryClient, toSummary(session));
 }
 
 export async function cacheDeletedSession(queryClient, { overview }) {
@@ -76,6 +79,7 @@ export async function cacheDeletedSession(queryClient, { overview }) {
   queryClient.removeQueries({ queryKey: queryKeys.track(overview.id) });
   updateWeeks(queryClient, overview, removeSessionFromWeeks);
   updateDiaryRows(queryClient, overview.id, () => null);
+  removeCachedItem(queryClient, overview.id);
 }
 
 export async function cacheUploadedPhoto(queryClient, { parentRecordId: sessionId }, photo) {
@@ -86,4 +90,5 @@ export async function cacheUploadedPhoto(queryClient, { parentRecordId: sessionI
   await cancelOutdatedQueries(queryClient, sessionId);
   updateQueries(queryClient, { queryKey: queryKeys.session(sessionId) }, addPhoto);
   updateDiaryRows(queryClient, sessionId, addPhoto);
+  updateCachedItem(queryClient, sessionId, item => ({ ...item, session: addPhoto(item.session) }));
 }

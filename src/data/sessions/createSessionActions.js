@@ -53,7 +53,10 @@ export function createSessionActions({ outbox, photoStore, sessionDefaults }) {
       const routePreview = buildRoutePreview(body.track);
       const payload = { body, companions, photos, routePreview };
       await enqueueChange('createSession', { ...body, horse }, payload);
-      sessionDefaults.rememberSession(body);
+      // Imports are private by default, which must not become the default of the next ride.
+      if (!body.isImported) {
+        sessionDefaults.rememberSession(body);
+      }
       return id;
     },
 

@@ -1,75 +1,38 @@
-import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
+import { InfiniteQueryObserver } from '@tanstack/react-query';
 
-import { listHorses } from '../horses/endpoints';
 import { PERSISTED_QUERY_OPTIONS } from '../queryCache';
 import { buildPagedQueryOptions } from '../queryHooks';
 import { queryKeys } from '../queryKeys';
 import { listHorseSessions, listUserSessions } from './endpoints';
 
-const getOwnHorseIds = queryClient =>
-  queryClient.getQueryData(queryKeys.ownHorses)?.map(horse => horse.id) ?? [];
-
-const getStorageOptions = (isOwn, filters) =>
-  isOwn && Object.keys(filters).length === 0 ? PERSISTED_QUERY_OPTIONS : {};
-
 /** Returns the options of `usePagedQuery` for a horse's diary. */
 export function buildHorseDiaryQuery({ queryClient }, horseId, filters = {}) {
+  const isOwnHorse = queryClient
+    .getQueryData(queryKeys.ownHorses)
+    ?.some(({ id }) => id === horseId);
   return {
-    ...getStorageOptions(getOwnHorseIds(queryClient).includes(horseId), filters),
+    ...(isOwnHorse && Object.keys(filters).length === 0 && PERSISTED_QUERY_OPTIONS),
     queryKey: queryKeys.horseSessions(horseId, filters),
     request: (api, cursor) => listHorseSessions(api, horseId, { ...filters, cursor }),
   };
 }
 
 /** Returns the options of `usePagedQuery` for a rider's diary. */
-export function buildUserDiaryQuery({ userId }, riderId, filters = {}) {
+export function buildUserDiaryQuery({ userId }, riderId) {
   return {
-    ...getStorageOptions(riderId === userId, filters),
-    queryKey: queryKeys.userSessions(riderId, filters),
-    request: (api, cursor) => listUserSessions(api, riderId, { ...filters, cursor }),
+    ...(riderId === userId && PERSISTED_QUERY_OPTIONS),
+    queryKey: queryKeys.userSessions(riderId, {}),
+    request: (api, cursor) => listUserSessions(api, riderId, { cursor }),
   };
 }
 
-/**
- * Keeps the user's diary, horses and horses' diaries fetched, so they are there offline without
- * having been opened. Returns the function that stops it.
- */
+/** Keeps a diary fetched. Returns the function that stops it. */
+export function observeDiary({ api, queryClient }, options) {
+  const observer = new InfiniteQueryObserver(queryClient, buildPagedQueryOptions(api, options));
+  return observer.subscribe(() => {});
+}
+
+/** Keeps the user's diary fetched, so it is there offline without having been opened. */
 export function startDiaryPrefetch(core) {
-  const { api, queryClient, userId } = core;
-  const subscriptionsByHorseId = new Map();
-
-  function observeDiary(options) {
-    const observer = new InfiniteQueryObserver(queryClient, buildPagedQueryOptions(api, options));
-    return observer.subscribe(() => {});
-  }
-
-  function observeHorseDiaries() {
-    const horseIds = getOwnHorseIds(queryClient);
-    for (const [horseId, unsubscribe] of subscriptionsByHorseId) {
-      if (!horseIds.includes(horseId)) {
-        unsubscribe();
-        subscriptionsByHorseId.delete(horseId);
-        const queryKey = queryKeys.horseSessions(horseId, {});
-        queryClient.removeQueries({ queryKey, type: 'inactive' });
-      }
-    }
-    for (const horseId of horseIds.filter(id => !subscriptionsByHorseId.has(id))) {
-      subscriptionsByHorseId.set(horseId, observeDiary(buildHorseDiaryQuery(core, horseId)));
-    }
-  }
-
-  const horsesObserver = new QueryObserver(queryClient, {
-    ...PERSISTED_QUERY_OPTIONS,
-    queryKey: queryKeys.ownHorses,
-    queryFn: () => listHorses(api),
-  });
-  const subscriptions = [
-    observeDiary(buildUserDiaryQuery(core, userId)),
-    horsesObserver.subscribe(observeHorseDiaries),
-  ];
-  observeHorseDiaries();
-
-  return function stopDiaryPrefetch() {
-    [...subscriptions, ...subscriptionsByHorseId.values()].forEach(unsubscribe => unsubscribe());
-  };
+  return observeDiary(core, buildUserDiaryQuery(core, core.userId));
 }

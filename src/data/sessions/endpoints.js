@@ -12,6 +12,12 @@ export const getSession = (api, sessionId) => api.get(`/sessions/${sessionId}`);
 /** @returns {Promise<import('../schema').VisibleTrack>} */
 export const getTrack = (api, sessionId) => api.get(`/sessions/${sessionId}/track`);
 
+/** @returns {Promise<import('../schema').PublicRoute>} */
+export const getPublicRoute = (api, sessionId) => api.get(`/sessions/${sessionId}/public-route`);
+
+/** @returns {Promise<import('../schema').SessionIdStatus>} */
+export const getSessionIdStatus = (api, sessionId) => api.get(`/sessions/${sessionId}/status`);
+
 /** @param {import('../schema').SessionUpdate} body */
 export const updateSession = (api, sessionId, body) => api.patch(`/sessions/${sessionId}`, body);
 

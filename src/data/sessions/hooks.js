@@ -9,9 +9,10 @@ import { useApiQuery, usePagedQuery } from '../queryHooks';
 import { queryKeys } from '../queryKeys';
 import { useOutboxEntries } from '../sync/hooks';
 import { toVisibleTrack } from './cacheUpdates';
+import { matchesFilters } from './diaryFilters';
 import { buildHorseDiaryQuery, buildUserDiaryQuery } from './diaryQueries';
-import { getSession, getTrack } from './endpoints';
-import { overlayDiary, overlaySession } from './pendingSessions';
+import { getPublicRoute, getSession, getTrack } from './endpoints';
+import { compareSessions, overlayDiary, overlaySession } from './pendingSessions';
 import { overlayWeeks } from './weekTotals';
 
 const DELETED_ERROR = new ApiError({
@@ -23,7 +24,7 @@ const DELETED_ERROR = new ApiError({
 const findEntry = (entries, kind, sessionId) =>
   entries.find(entry => entry.kind === kind && entry.recordId === sessionId);
 
-function useLocalState() {
+export function useLocalState() {
   const entries = useOutboxEntries();
   const localUris = useLocalPhotoUris();
   const rider = useMe().data;
@@ -79,15 +80,24 @@ export function useSessionTrack(sessionId, { enabled = true } = {}) {
   return localTrack ? { ...query, data: localTrack, error: null } : query;
 }
 
-/** `requiredFields` are the values that an unsent session needs to be listed; null lists none. */
-function useDiary(options, requiredFields) {
+/** The session's `PublicRoute`. Only the server can trim a route, so an unsent ride has none. */
+export function usePublicRoute(sessionId) {
+  const isUnsent = Boolean(findEntry(useOutboxEntries(), 'createSession', sessionId));
+  const query = useApiQuery({
+    queryKey: queryKeys.publicRoute(sessionId),
+    request: api => getPublicRoute(api, sessionId),
+    enabled: !isUnsent,
+    staleTime: Infinity,
+  });
+  return { ...query, isUnsent };
+}
+
+function useDiary(options, { horseId, riderId, type, q }) {
   const localState = useLocalState();
   const query = usePagedQuery(options);
-  // Callers build their filters on every render, so the memo compares them by value.
-  const requiredFieldsJson = JSON.stringify(requiredFields);
   const sessions = useMemo(
-    () => overlayDiary(query.data ?? [], JSON.parse(requiredFieldsJson), localState),
-    [localState, query.data, requiredFieldsJson],
+    () => overlayDiary(query.data ?? [], { horseId, riderId, type, q }, localState),
+    [horseId, localState, q, query.data, riderId, type],
   );
   return { ...query, data: query.data || sessions.length > 0 ? sessions : undefined };
 }
@@ -98,11 +108,26 @@ export function useHorseSessions(horseId, filters) {
   return useDiary(options, { ...filters, horseId });
 }
 
-/** A rider's diary for `QueryList`, with unsent work. `filters` are query parameters. */
-export function useUserSessions(userId, filters) {
-  const userRuntime = useUserRuntime();
-  const options = buildUserDiaryQuery(userRuntime, userId, filters);
-  return useDiary(options, userId === userRuntime.userId ? { ...filters } : null);
+/**
+ * `useHorseSessions` plus the matches in the loaded part of the whole diary. Those are what a search
+ * finds offline, and they include notes whose edit the server does not have yet.
+ */
+export function useFilteredHorseSessions(horseId, filters) {
+  const query = useHorseSessions(horseId, filters);
+  const loadedSessions = useHorseSessions(horseId).data ?? [];
+  const listedIds = new Set(query.data?.map(({ id }) => id));
+  const localMatches = loadedSessions.filter(
+    session => !listedIds.has(session.id) && matchesFilters(session, filters),
+  );
+  // Partial results must not hide an error from the server.
+  return localMatches.length === 0 || query.error?.status > 0
+    ? query
+    : { ...query, data: [...(query.data ?? []), ...localMatches].sort(compareSessions) };
+}
+
+/** A rider's diary for `QueryList`, with unsent work. */
+export function useUserSessions(riderId) {
+  return useDiary(buildUserDiaryQuery(useUserRuntime(), riderId), { riderId });
 }
 
 /** Adds a horse's unsent sessions to its `WeekTotals`, and subtracts its unsent deletions. */

@@ -1,6 +1,7 @@
 import { buildGaitRuns } from '../../recording/gaitRuns';
 import { belongsToRecord } from '../../sync/entryOrder';
 import { addLocalUri } from '../../sync/openPhotoStore';
+import { matchesFilters } from './diaryFilters';
 
 /** @returns {import('../schema').SessionDetail} */
 function buildCreatedSession({ body, overview, companions, routePreview }, rider) {
@@ -106,16 +107,15 @@ export function compareSessions(first, second) {
   return differenceMs || (first.id < second.id ? 1 : -1);
 }
 
-/** Overlays a diary, and adds the unsent sessions that have `requiredFields`. Null adds none. */
-export function overlayDiary(serverSessions, requiredFields, localState) {
-  const isListed = body =>
-    requiredFields && Object.entries(requiredFields).every(([name, value]) => body[name] === value);
+/** Overlays a diary. A session with unsent work is listed if it matches `filters`. */
+export function overlayDiary(serverSessions, filters, localState) {
+  const isListed = session => session.syncStatus === 'synced' || matchesFilters(session, filters);
   const sessionsById = new Map(serverSessions.map(session => [session.id, session]));
   const createdIds = localState.entries
-    .filter(entry => entry.kind === 'createSession' && isListed(entry.payload.body))
+    .filter(entry => entry.kind === 'createSession')
     .map(entry => entry.recordId);
   return [...new Set([...sessionsById.keys(), ...createdIds])]
     .map(id => overlaySession(id, sessionsById.get(id), localState))
-    .filter(Boolean)
+    .filter(session => session && isListed(session))
     .sort(compareSessions);
 }

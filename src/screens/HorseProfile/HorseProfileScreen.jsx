@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChipPicker } from '../../components/ChipPicker';
 import { HorseCover } from '../../components/horses/HorseCover';
 import { RecordBoundary } from '../../components/horses/RecordBoundary';
+import { HorseFollowBar } from '../../components/people/HorseFollowBar';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { SessionRow, SessionRowsSkeleton } from '../../components/sessions/SessionRow';
@@ -76,6 +77,7 @@ function HorseProfile({ horse, tab, onTabChange }) {
               style={[styles.cover, { minHeight: insets.top + coverHeight }]}
               captionStyle={styles.caption}
             />
+            {horse.role ? null : <HorseFollowBar horse={horse} />}
             <ChipPicker
               label={t('horses.tabs.label')}
               options={TABS.map(({ name }) => ({ value: name, label: t(`horses.tabs.${name}`) }))}

@@ -8,6 +8,7 @@ import { Card } from '../../components/Card';
 import { MemberRow } from '../../components/horses/MemberRow';
 import { ListRow } from '../../components/ListRow';
 import { LoadingSkeleton, SkeletonBlock } from '../../components/LoadingSkeleton';
+import { HorseFollowBar } from '../../components/people/HorseFollowBar';
 import { TodayPlanSection } from '../../components/plan/TodayPlanSection';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { RoundIconButton } from '../../components/RoundIconButton';
@@ -90,7 +91,11 @@ function Members({ horse }) {
       <SectionTitle title={t('horses.members.title')} />
       <Card padding="rows">
         {members.map(member => (
-          <MemberRow key={member.user.id} member={member} />
+          <MemberRow
+            key={member.user.id}
+            member={member}
+            onPress={() => navigation.push('RiderProfile', { userId: member.user.id })}
+          />
         ))}
         {canManage ? (
           <ListRow
@@ -113,6 +118,7 @@ export function OverviewTab({ horse }) {
       <TodayPlanSection horse={horse} />
       <LatestSessions horse={horse} />
       <Members horse={horse} />
+      {horse.role ? <HorseFollowBar horse={horse} /> : null}
     </>
   );
 }

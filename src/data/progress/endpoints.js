@@ -1,0 +1,3 @@
+/** @returns {Promise<import('../schema').HorseProgress>} */
+export const getHorseProgress = (api, horseId, { firstDate, lastDate }) =>
+  api.get(`/horses/${horseId}/progress`, { params: { firstDate, lastDate } });
