@@ -43,25 +43,23 @@ async def delete_like(db_session: AsyncSession, *, item_id: UUID, user_id: UUID)
 
 
 def select_item_comments(*, viewer_id: UUID, item_id: UUID) -> Select[Comment, User]:
-    return _select_comments(viewer_id).where(Comment.item_id == item_id)
+    return (
+        select(Comment, User)
+        .join(User, User.id == Comment.author_id)
+        .where(Comment.item_id == item_id, is_comment_visible(viewer_id))
+        .options(*USER_SUMMARY_OPTIONS)
+    )
 
 
 async def find_comment(
     db_session: AsyncSession, *, viewer_id: UUID, comment_id: UUID
 ) -> Comment | None:
-    return await db_session.scalar(_select_comments(viewer_id).where(Comment.id == comment_id))
+    return await db_session.scalar(
+        select(Comment).where(Comment.id == comment_id, is_comment_visible(viewer_id))
+    )
 
 
 async def delete_comment(db_session: AsyncSession, *, comment_id: UUID) -> Comment | None:
     return await db_session.scalar(
         delete(Comment).where(Comment.id == comment_id).returning(Comment)
-    )
-
-
-def _select_comments(viewer_id: UUID) -> Select[Comment, User]:
-    return (
-        select(Comment, User)
-        .join(User, User.id == Comment.author_id)
-        .where(is_comment_visible(viewer_id))
-        .options(*USER_SUMMARY_OPTIONS)
     )

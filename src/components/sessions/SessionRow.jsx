@@ -1,5 +1,3 @@
-import rejectedIcon from '@iconify-icons/mdi/alert-circle-outline';
-import pendingIcon from '@iconify-icons/mdi/cloud-upload-outline';
 import photoIcon from '@iconify-icons/mdi/image-outline';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
@@ -18,26 +16,9 @@ import { Column, Row } from '../Stack';
 import { formatSessionTitle } from './formatSessionTitle';
 import { hasRoutePreview, RoutePreview } from './RoutePreview';
 import { SESSION_TYPE_ICONS, VISIBILITY_ICONS } from './sessionIcons';
+import { SyncMark } from './SyncMark';
 
 const THUMBNAIL_SIZE = 72;
-const SYNC_MARKS = {
-  pending: { icon: pendingIcon, color: 'warningText' },
-  rejected: { icon: rejectedIcon, color: 'dangerText' },
-};
-
-function SyncMark({ status }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { icon, color } = SYNC_MARKS[status];
-  return (
-    <Row gap="xs">
-      <Icon icon={icon} size={16} color={color} />
-      <AppText variant="secondary" color={color} style={styles.shrinking}>
-        {t(`sessions.syncStatus.${status}`)}
-      </AppText>
-    </Row>
-  );
-}
 
 function Thumbnail({ session }) {
   const styles = useStyles();
@@ -102,7 +83,7 @@ export const SessionRow = memo(function SessionRowView({ session, isRiderShown =
             unit={t('common.units.min')}
           />
         </Row>
-        {session.syncStatus in SYNC_MARKS ? <SyncMark status={session.syncStatus} /> : null}
+        <SyncMark status={session.syncStatus} />
       </Column>
     </Card>
   );
@@ -124,5 +105,4 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   iconTile: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.accentTint },
   details: { gap: 2, paddingRight: spacing.xs },
   subtitle: { flex: 1 },
-  shrinking: { flexShrink: 1 },
 }));

@@ -77,3 +77,10 @@ export function useCreateComment(itemId) {
 export function useDeleteComment(itemId, { onError }) {
   return useCommentMutation(itemId, { request: deleteComment, countChange: -1, onError });
 }
+
+/** Returns a function that refetches an item with its likers and comments. */
+export function useRefreshEngagement(itemId) {
+  const { queryClient } = useUserRuntime();
+  const keys = [queryKeys.feedItem(itemId), queryKeys.likes(itemId), queryKeys.comments(itemId)];
+  return () => Promise.all(keys.map(queryKey => queryClient.invalidateQueries({ queryKey })));
+}

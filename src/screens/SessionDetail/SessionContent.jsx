@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
+import { SafetyMenu } from '../../components/feed/ItemMenu';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { ProgramReview } from '../../components/programs/ProgramReview';
@@ -10,10 +11,12 @@ import { Screen } from '../../components/Screen';
 import { RideSectionList } from '../../components/sessions/RideSectionList';
 import { SyncStatusBanner } from '../../components/sync/SyncStatusBanner';
 import { useRefreshControl } from '../../components/useRefreshControl';
+import { useRefreshEngagement } from '../../data/engagement/hooks';
 import { useSessionActions } from '../../data/sessions/hooks';
 import { useUserRuntime } from '../../runtime/contexts';
 import { AuthorMenu } from './AuthorMenu';
 import { GaitShares } from './GaitShares';
+import { SessionEngagement } from './SessionEngagement';
 import { SessionHero } from './SessionHero';
 import { SessionNotesCard } from './SessionNotesCard';
 import { SessionTopBar } from './SessionTopBar';
@@ -30,7 +33,10 @@ export function SessionContent({ query }) {
   const { correctSections } = useSessionActions();
   const session = query.data;
   const { trackQuery, trackPointLists, routePointLists, isTrimmed } = useSessionRoute(session);
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshEngagement = useRefreshEngagement(session.id);
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([query.refetch(), refreshEngagement()]),
+  );
   const listRef = useRef(null);
   const [isScrolled, setIsScrolled] = useState(false);
 
@@ -44,7 +50,16 @@ export function SessionContent({ query }) {
   return (
     <Screen layout="fill">
       <SessionTopBar session={session} isSolid={isScrolled}>
-        {isAuthor ? <AuthorMenu session={session} onShowSections={scrollToSections} /> : null}
+        {isAuthor ? (
+          <AuthorMenu session={session} onShowSections={scrollToSections} />
+        ) : (
+          <SafetyMenu
+            title={t('feed.kinds.session')}
+            variant="overlay"
+            itemId={session.id}
+            author={session.rider}
+          />
+        )}
       </SessionTopBar>
       <RideSectionList
         ref={listRef}
@@ -70,6 +85,7 @@ export function SessionContent({ query }) {
         ) : null}
         <SessionNotesCard session={session} isAuthor={isAuthor} />
         <PhotoGrid photos={session.photos} />
+        <SessionEngagement sessionId={session.id} />
         <ProgramReview session={session} />
         {hasRoute ? (
           <SpeedCard session={session} trackQuery={trackQuery} pointLists={trackPointLists} />

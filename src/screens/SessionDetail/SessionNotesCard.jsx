@@ -23,7 +23,15 @@ function VisibilityMark({ visibility }) {
 }
 
 function ParticipantRow({ rider, ...props }) {
-  return <ListRow title={rider.displayName} leading={<UserAvatar user={rider} />} {...props} />;
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      title={rider.displayName}
+      leading={<UserAvatar user={rider} />}
+      onPress={() => navigation.push('RiderProfile', { userId: rider.id })}
+      {...props}
+    />
+  );
 }
 
 /** The notes, and who took part: the rider, the horse and the companions. */

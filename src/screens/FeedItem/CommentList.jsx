@@ -1,0 +1,50 @@
+import commentIcon from '@iconify-icons/mdi/comment-outline';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { CommentRow } from '../../components/feed/CommentRow';
+import { IconBadge } from '../../components/IconBadge';
+import { RowsSkeleton } from '../../components/LoadingSkeleton';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { SectionTitle } from '../../components/SectionTitle';
+import { Column, Row } from '../../components/Stack';
+import { useComments } from '../../data/engagement/hooks';
+
+/** `onLayout` is called when the loaded comments appear or change size. */
+export function CommentList({ itemId, onLayout }) {
+  const { t } = useTranslation();
+  const query = useComments(itemId);
+  return (
+    <>
+      <SectionTitle title={t('feed.comments.title')} />
+      <QueryBoundary query={query} skeleton={<RowsSkeleton rowCount={2} />}>
+        {comments => (
+          <Card onLayout={onLayout}>
+            {query.hasNextPage ? (
+              <Button
+                variant="plain"
+                size="small"
+                label={t('feed.comments.showEarlier')}
+                isBusy={query.isFetchingNextPage}
+                onPress={query.fetchNextPage}
+              />
+            ) : null}
+            {comments.map(comment => (
+              <CommentRow key={comment.id} itemId={itemId} comment={comment} />
+            ))}
+            {comments.length === 0 ? (
+              <Row gap="md">
+                <IconBadge icon={commentIcon} size={40} />
+                <Column isFlexible>
+                  <AppText color="secondaryText">{t('feed.comments.empty')}</AppText>
+                </Column>
+              </Row>
+            ) : null}
+          </Card>
+        )}
+      </QueryBoundary>
+    </>
+  );
+}
