@@ -1,5 +1,6 @@
 import { openOutbox } from '../../sync/openOutbox';
 import { openPhotoStore } from '../../sync/openPhotoStore';
+import { startHorsePrefetch } from '../horses/startHorsePrefetch';
 import { createSessionActions } from '../sessions/createSessionActions';
 import { startDiaryPrefetch } from '../sessions/diaryQueries';
 import { openSessionDefaults } from '../sessions/openSessionDefaults';
@@ -32,9 +33,11 @@ export async function openSync({ recorder, ...core }) {
   await clearSavedRide({ outbox, recorder });
   await removeUnusedPhotos({ outbox, photoStore, recorder });
   const stopDiaryPrefetch = startDiaryPrefetch(core);
+  const stopHorsePrefetch = startHorsePrefetch(core);
 
   async function dispose() {
     stopDiaryPrefetch();
+    stopHorsePrefetch();
     sessionDefaults.dispose();
     await outbox.dispose();
   }
