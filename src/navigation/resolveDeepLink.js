@@ -11,7 +11,9 @@ export function buildOpenTabAction(name, params) {
 
 /** Ids go into request paths, so a link must not be able to put anything else there. */
 function hasValidIds(params = {}) {
-  return Object.entries(params).every(([name, value]) => !name.endsWith('Id') || isUuid(value));
+  return Object.entries(params).every(
+    ([name, value]) => !name.endsWith('Id') || value === undefined || isUuid(value),
+  );
 }
 
 /** Returns the navigation action for `url`, or null when no `path` among `routes` matches. */
