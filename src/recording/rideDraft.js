@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { queryKeys } from '../data/queryKeys';
-import { calibrateGaitProfile } from './gaitCalibration';
+import { DEFAULT_GAIT_PROFILE } from './gaits';
 
 /** A null `horseId` or `visibility` stands for that of the last session. */
 const EMPTY_DRAFT = {
@@ -40,14 +40,14 @@ export function createRideDraft({ queryClient, recorder, sessionDefaults, progra
 
   function buildSetup() {
     const { mode, planItem, ...choices } = getChoices();
-    const gaitSamples = queryClient.getQueryData(queryKeys.gaitSamples(choices.horseId));
+    const gaitProfile = queryClient.getQueryData(queryKeys.gaitProfile(choices.horseId));
     return {
       ...choices,
       planItemId: planItem?.id ?? null,
       planWeekStart: planItem?.weekStart ?? null,
       classProgramId: mode === 'program' ? programSettings.store.getState().classProgramId : null,
       programRuns: [],
-      gaitProfile: calibrateGaitProfile(gaitSamples ?? []),
+      gaitProfile: gaitProfile ?? DEFAULT_GAIT_PROFILE,
     };
   }
 
