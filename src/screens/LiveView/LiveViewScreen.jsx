@@ -1,5 +1,6 @@
 import liveOffIcon from '@iconify-icons/mdi/access-point-off';
 import finishIcon from '@iconify-icons/mdi/flag-checkered';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
@@ -21,11 +22,10 @@ function LiveSkeleton() {
   );
 }
 
-export function LiveViewScreen({ navigation, route }) {
+function EndState({ reason, name }) {
   const { t } = useTranslation();
-  const query = useLiveShare(route.params.sessionId);
-
-  const renderEndState = (reason, name) => (
+  const navigation = useNavigation();
+  return (
     <EmptyState
       icon={reason === 'rideEnded' ? finishIcon : liveOffIcon}
       title={t(`live.view.${reason}.title`)}
@@ -33,6 +33,11 @@ export function LiveViewScreen({ navigation, route }) {
       action={{ label: t('common.close'), onPress: navigation.goBack }}
     />
   );
+}
+
+export function LiveViewScreen({ route }) {
+  const { t } = useTranslation();
+  const query = useLiveShare(route.params.sessionId);
 
   if (hasVisibleData(query) && !query.data.endReason) {
     return <ActiveShareView key={query.data.sessionId} share={query.data} />;
@@ -40,10 +45,10 @@ export function LiveViewScreen({ navigation, route }) {
   return (
     <Screen header={<ScreenHeader title={t('live.view.title')} />}>
       {query.error?.status === 404 ? (
-        renderEndState('unavailable')
+        <EndState reason="unavailable" />
       ) : (
         <QueryBoundary query={query} skeleton={<LiveSkeleton />}>
-          {({ endReason, rider }) => renderEndState(endReason, rider.displayName)}
+          {({ endReason, rider }) => <EndState reason={endReason} name={rider.displayName} />}
         </QueryBoundary>
       )}
     </Screen>
