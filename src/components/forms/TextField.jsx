@@ -17,12 +17,18 @@ export function TextField({
   trailing,
   style,
   inputStyle,
+  onFocus,
   onBlur,
   ...props
 }) {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+
+  function handleFocus(event) {
+    setIsFocused(true);
+    onFocus?.(event);
+  }
 
   function handleBlur(event) {
     setIsFocused(false);
@@ -38,7 +44,7 @@ export function TextField({
           placeholderTextColor={colors.secondaryText}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={2}
-          onFocus={() => setIsFocused(true)}
+          onFocus={handleFocus}
           onBlur={handleBlur}
           style={[styles.input, props.multiline && styles.multilineInput, inputStyle]}
           {...props}
