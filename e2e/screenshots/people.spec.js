@@ -111,7 +111,7 @@ test('long names', async ({ phone, captureScreen }) => {
   const blockedRider = await createAccount({ displayName: LONG_NAME });
   await createStable([account, rider], {
     name: 'Islandshästcenter Södra Ljunghedens gård',
-    region: `Västra Götaland ${phone.page.viewportSize().width}`,
+    region: 'Västra Götaland',
   });
   await createHorse(rider, { name: 'Hrafnfaxi frá Syðri-Gegnishólum' });
   await followRider(rider, account);

@@ -10,38 +10,56 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { getDistinctHorseName } from '../../data/horses/horseNames';
 import { createThemedStyles } from '../../theme';
 
-export function HorseStrip({ horses }) {
-  const { t } = useTranslation();
+const PICTURE_WIDTH = 132;
+
+function HorseTile({ horse, name, isWide = false }) {
   const styles = useStyles();
   const navigation = useNavigation();
   return (
+    <Card
+      variant="inverse"
+      padding="none"
+      aria-label={horse.name}
+      style={isWide ? styles.wideTile : styles.tile}
+      onPress={() => navigation.push('HorseProfile', { horseId: horse.id })}
+    >
+      <View style={styles.picture}>
+        <HorsePicture horseId={horse.id} photo={horse.photo} />
+      </View>
+      <AppText
+        variant="bodyStrong"
+        color="onFill"
+        numberOfLines={isWide ? 3 : 1}
+        style={[styles.name, isWide && styles.wideName]}
+      >
+        {name}
+      </AppText>
+    </Card>
+  );
+}
+
+export function HorseStrip({ horses }) {
+  const { t } = useTranslation();
+  return (
     <>
       <SectionTitle title={t('people.kinds.horses')} />
-      <ChipRow>
-        {horses.map(horse => (
-          <Card
-            key={horse.id}
-            variant="inverse"
-            padding="none"
-            aria-label={horse.name}
-            style={styles.tile}
-            onPress={() => navigation.push('HorseProfile', { horseId: horse.id })}
-          >
-            <View style={styles.picture}>
-              <HorsePicture horseId={horse.id} photo={horse.photo} />
-            </View>
-            <AppText variant="bodyStrong" color="onFill" numberOfLines={1} style={styles.name}>
-              {getDistinctHorseName(horse, horses)}
-            </AppText>
-          </Card>
-        ))}
-      </ChipRow>
+      {horses.length === 1 ? (
+        <HorseTile horse={horses[0]} name={horses[0].name} isWide />
+      ) : (
+        <ChipRow>
+          {horses.map(horse => (
+            <HorseTile key={horse.id} horse={horse} name={getDistinctHorseName(horse, horses)} />
+          ))}
+        </ChipRow>
+      )}
     </>
   );
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  tile: { width: 132 },
-  picture: { height: 88 },
-  name: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  tile: { width: PICTURE_WIDTH },
+  wideTile: { flexDirection: 'row' },
+  picture: { width: PICTURE_WIDTH, minHeight: 88 },
+  name: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
+  wideName: { flex: 1, alignSelf: 'center' },
 }));

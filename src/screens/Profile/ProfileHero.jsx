@@ -84,7 +84,7 @@ export function ProfileHero({ rider, isOwn }) {
       id={rider.id}
       avatar={<UserAvatar user={rider} size={LANDSCAPE_AVATAR_SIZE} />}
       title={rider.displayName}
-      cornerControl={isOwn ? <EditButton /> : followerBadge}
+      cornerControl={isOwn ? <EditButton /> : null}
     >
       {rider.stable || isOwn ? <StableLink stable={rider.stable} /> : null}
       <Row isWrapping style={styles.counts}>
@@ -98,6 +98,7 @@ export function ProfileHero({ rider, isOwn }) {
           labelKey="people.profile.following"
           onPress={() => navigation.push('Following', { userId: rider.id })}
         />
+        {followerBadge}
       </Row>
     </LandscapeCard>
   );
@@ -112,15 +113,16 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
     alignItems: 'center',
     gap: 6,
     marginTop: -spacing.xs,
+    paddingVertical: spacing.sm,
   },
   shrinking: { flexShrink: 1 },
-  counts: { columnGap: spacing.xxl },
+  counts: { columnGap: spacing.xl },
   countLink: { minHeight: sizes.target },
   badge: {
-    marginTop: spacing.xs,
+    marginBottom: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
     borderRadius: radii.pill,
-    backgroundColor: colors.pictureShade,
+    backgroundColor: colors.pictureOverlay,
   },
 }));
