@@ -56,7 +56,7 @@ test('a find made after an offline start notifies the owner on reconnect', async
   await createTreatCache(owner);
   await phone.launch(follower);
   await phone.waitUntilCached(HINT);
-  await phone.waitUntilCached('permissions');
+  await phone.waitUntilCached('Hrafna');
   await phone.setOnline(false);
   await phone.restart();
   await startRide(phone);

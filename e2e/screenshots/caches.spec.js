@@ -36,6 +36,10 @@ test('list, sheets and maps', async ({ phone, captureScreen }) => {
 
   await openCache(phone, 'Röd burk');
   await captureScreen('caches-detail-unfound');
+  await phone.getByRole('button', t('caches.map.expand')).last().click();
+  await phone.getByText(t('caches.map.browse')).waitFor();
+  await captureScreen('caches-map-single');
+  await phone.pressButton(t('common.back'));
   await closeSheet(phone);
 
   await openCache(phone, 'ihåliga eken');

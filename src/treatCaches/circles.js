@@ -20,9 +20,11 @@ export const selectCachesNear = (caches, position, marginM) =>
     position,
   );
 
-/** Returns opposite corners of the square around a circle. */
-export const getCircleCorners = ({ center, radiusM }) =>
-  [-radiusM, radiusM].map(offsetM => offsetCoordinate(center, { eastM: offsetM, northM: offsetM }));
+/** Returns opposite corners of the square around a circle, widened by `marginM`. */
+export const getCircleCorners = ({ center, radiusM }, marginM = 0) =>
+  [-radiusM - marginM, radiusM + marginM].map(offsetM =>
+    offsetCoordinate(center, { eastM: offsetM, northM: offsetM }),
+  );
 
 /**
  * Returns the coordinates that frame the caches around the one nearest to `origin`, or around the
@@ -31,8 +33,8 @@ export const getCircleCorners = ({ center, radiusM }) =>
 export function frameLocalCaches(caches, origin) {
   const [anchorCache] = origin ? sortByDistance(caches, origin) : caches;
   return anchorCache
-    ? selectCachesNear(caches, anchorCache.center, FRAMED_RANGE_M).flatMap(({ center, radiusM }) =>
-        getCircleCorners({ center, radiusM: radiusM + FRAME_MARGIN_M }),
+    ? selectCachesNear(caches, anchorCache.center, FRAMED_RANGE_M).flatMap(cache =>
+        getCircleCorners(cache, FRAME_MARGIN_M),
       )
     : [];
 }

@@ -14,7 +14,7 @@ import { createCacheAlert } from './createCacheAlert';
 const LOCAL_RANGE_M = 5000;
 const RESELECTION_INTERVAL_M = 1000;
 // The horse may have left the circle by the time the phone is out of the pocket.
-const BANNER_MARGIN_M = 150;
+export const BANNER_MARGIN_M = 150;
 const MAX_FIX_AGE_MS = 5000;
 
 const IDLE_STATE = {

@@ -2,7 +2,9 @@ import math
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import select
 
+from hovtakt.awards.models import Award
 from tests.api_client import get_error, list_item_values
 from tests.factories.blocks import block_user
 from tests.factories.records import NOW
@@ -88,3 +90,12 @@ async def test_blocked_finder_is_neither_listed_nor_counted(
 
     assert list_item_values(await client.get(f"/caches/{treat_cache['id']}/finds"), "user") == []
     assert list_item_values(await client.get("/caches"), "finderCount") == [0]
+
+
+async def test_first_hide_and_first_find_grant_awards(
+    db_session, user, other_user, follower_client, treat_cache
+):
+    await post_find(follower_client, treat_cache)
+
+    rows = await db_session.execute(select(Award.user_id, Award.kind))
+    assert dict(rows.all()) == {user.id: "hidden_caches_1", other_user.id: "found_caches_1"}

@@ -16,28 +16,35 @@ import { buildCacheOverlays, CACHE_APPEARANCES, formatCacheTitle } from './cache
 import { CacheFinders } from './CacheFinders';
 import { EditHintSheet } from './CacheFormSheet';
 import { CacheOwnerActions } from './CacheOwnerActions';
+import { ExpandMapButton } from './ExpandMapButton';
+import { useLatestRoute } from './useLatestRoute';
 
 const NOT_FOUND_ERROR = { status: 404 };
 
-function CacheDetails({ cache }) {
+function CacheDetails({ cache, onMapExpand }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { spacing } = useTheme();
   const { MapView } = useServices().views;
   const { formatRelativeDate } = useFormatters();
+  const { polylines } = useLatestRoute();
   const status = getCacheStatus(cache);
   const foundDate = cache.foundAt && formatRelativeDate(cache.foundAt);
 
   return (
     <>
       <SyncStatusBanner recordId={cache.id} />
-      <MapView
-        accessibilityLabel={t('caches.map.label')}
-        fitCoordinates={getCircleCorners(cache)}
-        padding={{ top: spacing.xl, bottom: spacing.xl }}
-        style={styles.map}
-        {...buildCacheOverlays([cache])}
-      />
+      <Column>
+        <MapView
+          accessibilityLabel={t('caches.map.label')}
+          fitCoordinates={getCircleCorners(cache)}
+          padding={{ top: spacing.xl, bottom: spacing.xl }}
+          polylines={polylines}
+          style={styles.map}
+          {...buildCacheOverlays([cache])}
+        />
+        {onMapExpand ? <ExpandMapButton onPress={onMapExpand} /> : null}
+      </Column>
       <Column gap="lg" style={styles.texts}>
         <Row gap="sm">
           <Icon size={20} {...CACHE_APPEARANCES[status]} />
@@ -61,7 +68,7 @@ function CacheDetails({ cache }) {
 }
 
 /** The cache with `cacheId` among `caches`, or a notice that it is removed or private. */
-export function CacheDetailSheet({ caches, cacheId, onClose }) {
+export function CacheDetailSheet({ caches, cacheId, onMapExpand, onClose }) {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormatters();
   const [isEditing, setIsEditing] = useState(false);
@@ -89,7 +96,7 @@ export function CacheDetailSheet({ caches, cacheId, onClose }) {
       }
       onClose={onClose}
     >
-      <CacheDetails cache={cache} />
+      <CacheDetails cache={cache} onMapExpand={onMapExpand} />
     </BottomSheet>
   );
 }

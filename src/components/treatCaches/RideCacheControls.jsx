@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useUserRuntime } from '../../runtime/contexts';
+import { Button } from '../Button';
 import { useToast } from '../overlays/Toast';
-import { RoundIconButton } from '../RoundIconButton';
 import { HideCacheSheet } from './CacheFormSheet';
 import { NearbyCacheBanner } from './NearbyCacheBanner';
 
@@ -26,11 +26,12 @@ export function RideCacheControls({ style }) {
   }
 
   const hideButton = (
-    <RoundIconButton
+    <Button
       size="saddle"
-      variant="inverse"
+      variant="secondary"
       icon={carrotIcon}
-      label={t('caches.hideHere')}
+      label={t('caches.ride.hide')}
+      aria-label={t('caches.hideHere')}
       style={styles.hideButton}
       onPress={handleHideRequest}
     />
@@ -45,5 +46,5 @@ export function RideCacheControls({ style }) {
 
 const styles = StyleSheet.create({
   container: { pointerEvents: 'box-none' },
-  hideButton: { alignSelf: 'flex-end' },
+  hideButton: { minWidth: 112, alignSelf: 'flex-end' },
 });

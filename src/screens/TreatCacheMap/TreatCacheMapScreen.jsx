@@ -4,18 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { CacheDetailSheet } from '../../components/treatCaches/CacheDetailSheet';
 import { CacheOverviewMap } from '../../components/treatCaches/CacheOverviewMap';
 import { useTreatCaches } from '../../data/treatCaches/hooks';
+import { frameLocalCaches } from '../../treatCaches/circles';
 import { MapLayout } from './MapLayout';
 
-/** Opens from the list's map, so the caches are already loaded. */
-export function TreatCacheMapScreen() {
+/** Opens from the loaded list. The `cacheId` param frames that cache. */
+export function TreatCacheMapScreen({ route }) {
   const { t } = useTranslation();
   const { data: caches = [] } = useTreatCaches();
   const [cacheId, setCacheId] = useState(null);
+  const framedCache = caches.find(({ id }) => id === route.params?.cacheId);
   return (
     <MapLayout
       instruction={t('caches.map.browse')}
       renderMap={props => (
-        <CacheOverviewMap caches={caches} onCacheSelect={setCacheId} {...props} />
+        <CacheOverviewMap
+          caches={caches}
+          onCacheSelect={setCacheId}
+          {...(framedCache && { fitCoordinates: frameLocalCaches([framedCache]) })}
+          {...props}
+        />
       )}
     >
       {cacheId ? (

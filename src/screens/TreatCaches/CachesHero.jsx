@@ -1,14 +1,13 @@
-import expandIcon from '@iconify-icons/mdi/arrow-expand';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Metric } from '../../components/Metric';
-import { RoundIconButton } from '../../components/RoundIconButton';
 import { Row } from '../../components/Stack';
 import { CACHE_APPEARANCES, CACHE_STATUSES } from '../../components/treatCaches/cacheAppearance';
 import { CacheOverviewMap } from '../../components/treatCaches/CacheOverviewMap';
+import { ExpandMapButton } from '../../components/treatCaches/ExpandMapButton';
 import { getCacheStatus } from '../../data/treatCaches/getCacheStatus';
 import { createThemedStyles, ThemeProvider } from '../../theme';
 
@@ -21,13 +20,7 @@ export function CachesHero({ caches, onCacheSelect }) {
     <ThemeProvider scheme="dark">
       <View style={styles.hero}>
         <CacheOverviewMap caches={caches} style={styles.map} onCacheSelect={onCacheSelect} />
-        <RoundIconButton
-          variant="overlay"
-          icon={expandIcon}
-          label={t('caches.map.expand')}
-          style={styles.expandButton}
-          onPress={() => navigation.navigate('TreatCacheMap')}
-        />
+        <ExpandMapButton onPress={() => navigation.navigate('TreatCacheMap')} />
         <Row justify="space-between" style={styles.counts}>
           {CACHE_STATUSES.map(status => (
             <Row key={status} gap="sm">
@@ -47,6 +40,5 @@ export function CachesHero({ caches, onCacheSelect }) {
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   hero: { borderRadius: radii.hero, overflow: 'hidden', backgroundColor: colors.pictureShade },
   map: { aspectRatio: 1.5 },
-  expandButton: { position: 'absolute', top: spacing.lg, right: spacing.lg },
   counts: { paddingLeft: spacing.xl, paddingRight: spacing.xxl, paddingVertical: spacing.lg },
 }));

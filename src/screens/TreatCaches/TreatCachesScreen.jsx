@@ -99,6 +99,7 @@ export function TreatCachesScreen({ navigation, route }) {
         <CacheDetailSheet
           caches={caches}
           cacheId={selectedCacheId}
+          onMapExpand={() => navigation.navigate('TreatCacheMap', { cacheId: selectedCacheId })}
           onClose={() => selectCache(undefined)}
         />
       ) : null}
