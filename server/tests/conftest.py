@@ -138,6 +138,14 @@ async def user(db_session):
 
 
 @pytest.fixture
+async def unverified_user(db_session, user):
+    """`user` as after a sign-up with a password."""
+    user.email_verified_at = None
+    await db_session.commit()
+    return user
+
+
+@pytest.fixture
 async def client(create_client, user):
     return await create_client(user)
 

@@ -2,12 +2,9 @@ import asyncio
 from datetime import timedelta
 
 from tests.api_client import get_error
+from tests.auth.auth_requests import sign_in
 from tests.factories.records import mark_deleted
-from tests.factories.users import PASSWORD, create_user
-
-
-async def sign_in(client, email="rider@example.com", password=PASSWORD):
-    return await client.post("/auth/sign-in", json={"email": email, "password": password})
+from tests.factories.users import create_user
 
 
 async def fail_sign_ins(client, attempt_count):
