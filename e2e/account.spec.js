@@ -27,3 +27,11 @@ test('a cold start without a network opens signed in', async ({ phone }) => {
 
   await expect(phone.getByRole('heading', 'Hästar')).toBeVisible();
 });
+
+test('the name from Apple is suggested in the profile set-up', async ({ phone }) => {
+  await phone.launch();
+
+  await phone.pressButton('Fortsätt med Apple');
+
+  await expect(phone.getByRole('textbox', 'Namn')).toHaveValue('Åsa Lind');
+});

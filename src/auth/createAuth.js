@@ -5,7 +5,10 @@ import { refreshTokens, revokeRefreshToken } from '../data/auth/endpoints';
 
 const FORMAT_VERSION = 1;
 
-/** Holds the tokens. `store` has `userId`, and `hasExpired` after a rejected refresh. */
+/**
+ * Holds the tokens. `store` has `userId`, `hasExpired` after a rejected refresh, and
+ * `suggestedName` when an identity provider has sent one for the profile.
+ */
 export function createAuth({ secureStorage, publicApi }) {
   const store = createStore(() => ({ userId: null, hasExpired: false }));
   let credentials = null;
@@ -28,22 +31,29 @@ export function createAuth({ secureStorage, publicApi }) {
     store.setState({ userId: credentials?.userId ?? null });
   }
 
+  function revokeCredentials({ refreshToken }) {
+    // This may fail offline; the token, which no one holds now, then expires by itself.
+    revokeRefreshToken(publicApi, refreshToken).catch(() => {});
+  }
+
   /** Stores the tokens of a sign-in response. New tokens for the current user change no state. */
-  async function signIn(tokens) {
+  async function signIn(tokens, { suggestedName } = {}) {
+    const previousCredentials = credentials;
     await saveCredentials(tokens);
+    if (previousCredentials) {
+      revokeCredentials(previousCredentials);
+    }
     if (store.getState().userId !== tokens.userId) {
-      store.setState({ userId: tokens.userId, hasExpired: false });
+      store.setState({ userId: tokens.userId, hasExpired: false, suggestedName });
     }
   }
 
   async function signOut() {
-    if (!credentials) {
-      return;
+    const previousCredentials = credentials;
+    if (previousCredentials) {
+      await clearCredentials({ hasExpired: false });
+      revokeCredentials(previousCredentials);
     }
-    const { refreshToken } = credentials;
-    await clearCredentials({ hasExpired: false });
-    // Signing out works offline; the token, which no one holds now, then expires by itself.
-    revokeRefreshToken(publicApi, refreshToken).catch(() => {});
   }
 
   async function rotateTokens() {

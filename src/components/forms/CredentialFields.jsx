@@ -10,6 +10,9 @@ import { FormTextField } from './FormTextField';
 const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/;
 const { minLength } = fieldLimits.SignUpRequest.password;
 
+/** Returns a typed address as the server stores it. */
+export const normalizeEmail = text => text.trim().toLowerCase();
+
 /** The form's `email` field. */
 export function EmailField(props) {
   const { t } = useTranslation();

@@ -1,29 +1,42 @@
+import linkIcon from '@iconify-icons/mdi/email-fast-outline';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { EmailField, PasswordField } from '../../components/forms/CredentialFields';
+import { EmailField, normalizeEmail, PasswordField } from '../../components/forms/CredentialFields';
 import { FormError } from '../../components/forms/FormError';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SegmentedPicker } from '../../components/SegmentedPicker';
-import { usePasswordSignIn } from '../../data/auth/hooks';
+import { usePasswordSignIn, useSendEmailLink } from '../../data/auth/hooks';
 
 const MODES = ['signIn', 'signUp'];
 
-export function EmailSignInScreen() {
+export function EmailSignInScreen({ navigation }) {
   const { t } = useTranslation();
   const [mode, setMode] = useState('signIn');
-  const { control, handleSubmit, setFocus } = useForm({
+  const { clearErrors, control, getValues, handleSubmit, setFocus, trigger } = useForm({
     defaultValues: { email: '', password: '' },
   });
   const signIn = usePasswordSignIn();
+  const sendLink = useSendEmailLink();
+  const pendingPurpose = sendLink.isPending ? sendLink.variables.purpose : null;
   const isNewAccount = mode === 'signUp';
 
-  const handleCredentialsSubmit = handleSubmit(values =>
-    signIn.mutate({ ...values, isNewAccount }),
-  );
+  const handleCredentialsSubmit = handleSubmit(values => {
+    sendLink.reset();
+    signIn.mutate({ ...values, isNewAccount });
+  });
+
+  async function handleLinkRequest(purpose) {
+    signIn.reset();
+    clearErrors('password');
+    if (await trigger('email', { shouldFocus: true })) {
+      const link = { email: normalizeEmail(getValues('email')), purpose };
+      sendLink.mutate(link, { onSuccess: () => navigation.navigate('LinkSent', link) });
+    }
+  }
 
   function handleModeChange(nextMode) {
     setMode(nextMode);
@@ -35,7 +48,7 @@ export function EmailSignInScreen() {
       header={<ScreenHeader title={t(`account.${mode}.title`)} />}
       footer={
         <>
-          <FormError error={signIn.error} />
+          <FormError error={signIn.error ?? sendLink.error} />
           <Button
             label={t(`account.${mode}.action`)}
             isBusy={signIn.isPending}
@@ -60,6 +73,23 @@ export function EmailSignInScreen() {
         isNew={isNewAccount}
         enterKeyHint="go"
         onSubmitEditing={handleCredentialsSubmit}
+      />
+      {isNewAccount ? null : (
+        <Button
+          variant="plain"
+          size="small"
+          label={t('account.forgotPassword')}
+          isBusy={pendingPurpose === 'passwordReset'}
+          onPress={() => handleLinkRequest('passwordReset')}
+        />
+      )}
+      <Button
+        variant="muted"
+        size="small"
+        icon={linkIcon}
+        label={t('account.useLink')}
+        isBusy={pendingPurpose === 'signIn'}
+        onPress={() => handleLinkRequest('signIn')}
       />
     </Screen>
   );

@@ -1,4 +1,3 @@
-import emailIcon from '@iconify-icons/mdi/email-outline';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -6,15 +5,15 @@ import { useStore } from 'zustand';
 import { AppLogo } from '../../components/AppLogo';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { Landscape } from '../../components/Landscape';
 import { Screen } from '../../components/Screen';
 import { Column } from '../../components/Stack';
 import { useAppRuntime } from '../../runtime/contexts';
 import { createThemedStyles, useTheme } from '../../theme';
 import { NIGHT_PALETTE } from '../../theme/landscapePalettes';
+import { SignInButtons } from './SignInButtons';
 
-export function SignInScreen({ navigation }) {
+export function SignInScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -36,11 +35,7 @@ export function SignInScreen({ navigation }) {
           </AppText>
         </Column>
         {hasExpired ? <Banner message={t('account.expired')} /> : null}
-        <Button
-          icon={emailIcon}
-          label={t('account.continueWithEmail')}
-          onPress={() => navigation.navigate('EmailSignIn')}
-        />
+        <SignInButtons />
       </Column>
     </Screen>
   );
@@ -48,7 +43,7 @@ export function SignInScreen({ navigation }) {
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   content: { gap: 0, paddingHorizontal: 0 },
-  artwork: { flex: 1, minHeight: 180, marginBottom: -spacing.xxxl },
+  artwork: { flex: 1, minHeight: 110, marginBottom: -spacing.xxxl },
   body: { paddingHorizontal: spacing.xxl },
   introduction: { marginTop: spacing.xs, marginBottom: spacing.lg },
   name: { textTransform: 'uppercase' },
