@@ -10,7 +10,7 @@ import { RideNotices } from '../../components/ride/RideNotices';
 import { Screen } from '../../components/Screen';
 import { Column, Row } from '../../components/Stack';
 import { RideCacheControls } from '../../components/treatCaches/RideCacheControls';
-import { useRideCacheCircles } from '../../components/treatCaches/useRideCacheCircles';
+import { useRideCacheMapProps } from '../../components/treatCaches/useRideCacheMapProps';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { createThemedStyles, useTheme } from '../../theme';
 import { GpsPill } from './GpsPill';
@@ -22,18 +22,18 @@ export function FreeRideView() {
   const { radii, sizes, spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompact();
-  const cacheCircles = useRideCacheCircles();
   const mapPadding = {
     top: insets.top + sizes.target + spacing.xxxl,
     bottom: radii.hero + spacing.xxl + (isCompact ? 0 : sizes.saddleTarget + spacing.xxl),
     left: spacing.xxxl,
     right: spacing.xxxl,
   };
+  const mapProps = useRideCacheMapProps(mapPadding);
 
   return (
     <Screen layout="fill" isUnderStatusBar>
       <View style={styles.mapArea}>
-        <RideMap padding={mapPadding} circles={cacheCircles} />
+        <RideMap {...mapProps} />
         <RideCacheControls style={styles.cacheControls} />
         <Column gap="sm" style={[styles.mapOverlay, { top: insets.top + spacing.sm }]}>
           <Row gap="sm">
