@@ -10,6 +10,7 @@ from hovtakt.database import create_database_engine
 from hovtakt.error_responses import describe_errors, register_error_handler
 from hovtakt.gateways import Gateways
 from hovtakt.jobs import JOBS
+from hovtakt.logs.middleware import RequestLogMiddleware
 from hovtakt.realtime.handlers import MESSAGE_HANDLERS
 from hovtakt.realtime.server import run_socket_server
 from hovtakt.routers import ROUTERS
@@ -38,6 +39,7 @@ def create_api() -> FastAPI:
         redoc_url=None,
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     register_error_handler(app)
     for router in ROUTERS:
         app.include_router(router)
