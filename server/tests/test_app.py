@@ -10,6 +10,7 @@ from tests.api_client import get_error
 
 PUBLIC_OPERATION_IDS = {
     "downloadPhoto",
+    "getDeletionStatus",
     "getHealth",
     "listProviders",
     "previewEmailLink",

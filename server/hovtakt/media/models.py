@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, false
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column, relationship
 
 from hovtakt.database import Base
@@ -21,6 +21,8 @@ class Photo(Base):
     height: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[datetime]
     uploaded_at: Mapped[datetime | None]
+    # Distinguishes a photo that was removed from its item from one whose item has not arrived.
+    was_attached: Mapped[bool] = mapped_column(server_default=false())
 
 
 class PhotoAttachment(Base):

@@ -27,8 +27,18 @@ async def reserve_photos(
     """Make `photo_ids` referable, uploaded or not. Raise a 403 if one belongs to another user."""
     if not photo_ids:
         return []
+    return await _lock_own_photos(context, uploader_id, photo_ids, is_attachment=True)
+
+
+async def _lock_own_photos(
+    context: Context, uploader_id: UUID, photo_ids: Sequence[UUID], *, is_attachment: bool
+) -> Sequence[Photo]:
     photos = await queries.upsert_photos(
-        context.db_session, uploader_id=uploader_id, photo_ids=photo_ids, now=context.now
+        context.db_session,
+        uploader_id=uploader_id,
+        photo_ids=photo_ids,
+        is_attachment=is_attachment,
+        now=context.now,
     )
     for photo in photos:
         if photo.uploader_id != uploader_id:
@@ -55,7 +65,7 @@ async def upload_photo(
     context: Context, *, uploader_id: UUID, photo_id: UUID, file: BinaryIO
 ) -> SignedPhoto:
     """Store `file` under `photo_id`. A repeated upload returns the first one unchanged."""
-    [photo] = await reserve_photos(context, uploader_id=uploader_id, photo_ids=[photo_id])
+    [photo] = await _lock_own_photos(context, uploader_id, [photo_id], is_attachment=False)
     if photo.uploaded_at is None:
         media_directory = context.settings.media_directory
         image = await to_thread.run_sync(convert_image, file, limiter=_conversion_limiter)

@@ -1,4 +1,5 @@
 import os
+from collections.abc import Iterable
 from pathlib import Path
 from uuid import UUID
 
@@ -20,3 +21,9 @@ def write_photo_files(media_directory: Path, photo_id: UUID, image: ConvertedIma
             file.write(jpeg)
             file.flush()
             os.fsync(file.fileno())
+
+
+def delete_photo_files(media_directory: Path, photo_ids: Iterable[UUID]) -> None:
+    for photo_id in photo_ids:
+        for variant in PhotoVariant:
+            get_photo_path(media_directory, photo_id, variant).unlink(missing_ok=True)

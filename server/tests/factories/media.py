@@ -22,3 +22,8 @@ async def upload_photo(client, **arguments):
     """Return the photo as the API serializes it."""
     response = await post_photo(client, **arguments)
     return response.raise_for_status().json()
+
+
+def list_stored_photo_ids(media_directory):
+    """Return the id at the start of the name of every file below `media_directory`."""
+    return sorted({path.name[:36] for path in media_directory.rglob("*") if path.is_file()})
