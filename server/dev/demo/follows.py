@@ -13,20 +13,20 @@ FOLLOWED_RIDERS = {
     "oskar": ["maja"],
     "thordis": ["johan"],
 }
-FOLLOWED_HORSES = {"elin": "freyja", "oskar": "hrafna", "maja": "vindur"}
+FOLLOWED_HORSES = {"elin": "freyja", "sara": "hrafna", "oskar": "hrafna", "maja": "vindur"}
 
 
 async def seed_follows(context: Context, community: Community) -> None:
     riders, horses = community.riders, community.horses
-    created_at = context.now - timedelta(days=150)
-    context.db_session.add_all(
-        UserFollow(follower_id=riders[key].id, user_id=riders[rider_key].id, created_at=created_at)
-        for key, rider_keys in FOLLOWED_RIDERS.items()
-        for rider_key in rider_keys
-    )
-    context.db_session.add_all(
-        HorseFollow(
-            follower_id=riders[key].id, horse_id=horses[horse_key].id, created_at=created_at
+    for index, (key, rider_keys) in enumerate(FOLLOWED_RIDERS.items()):
+        follower_id = riders[key].id
+        created_at = context.now - timedelta(days=150 - index)
+        context.db_session.add_all(
+            UserFollow(follower_id=follower_id, user_id=riders[rider_key].id, created_at=created_at)
+            for rider_key in rider_keys
         )
-        for key, horse_key in FOLLOWED_HORSES.items()
-    )
+        if key in FOLLOWED_HORSES:
+            horse_id = horses[FOLLOWED_HORSES[key]].id
+            context.db_session.add(
+                HorseFollow(follower_id=follower_id, horse_id=horse_id, created_at=created_at)
+            )

@@ -2,18 +2,33 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hovtakt.follows.models import HorseFollow, UserFollow
 from hovtakt.horses.models import HorseMember, HorseRole
-from hovtakt.users.models import User
+from hovtakt.pagination import TIMESTAMP_CURSOR, Keyset
+from hovtakt.users.access import is_user_visible
 
 
-def is_horse_follower(horse_id: UUID) -> ColumnElement[bool]:
-    """True for a `User` that follows the horse."""
-    return User.id.in_(select(HorseFollow.follower_id).filter_by(horse_id=horse_id))
+def build_follower_keyset(model: type[UserFollow | HorseFollow]) -> Keyset:
+    return Keyset(
+        columns=(model.created_at, model.follower_id),
+        cursor_type=TIMESTAMP_CURSOR,
+        is_descending=True,
+    )
+
+
+async def count_horse_followers(
+    db_session: AsyncSession, *, viewer_id: UUID, horse_id: UUID
+) -> int:
+    result = await db_session.execute(
+        select(func.count()).where(
+            HorseFollow.horse_id == horse_id, is_user_visible(HorseFollow.follower_id, viewer_id)
+        )
+    )
+    return result.scalar_one()
 
 
 async def insert_user_follow(

@@ -2,14 +2,11 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Date, DateTime, Select, and_, cast, func, select
+from sqlalchemy import Date, DateTime, Select, and_, cast, func, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hovtakt.follows.access import (
-    select_followed_horse_ids,
-    select_followed_user_ids,
-    select_follower_ids,
-)
+from hovtakt.follows.access import select_followed_horse_ids, select_followed_user_ids
+from hovtakt.follows.models import UserFollow
 from hovtakt.horses.access import is_horse_visible, select_member_horse_ids
 from hovtakt.horses.models import Horse, HorseMember, HorseRole
 from hovtakt.horses.queries import HORSE_SUMMARY_OPTIONS
@@ -21,7 +18,7 @@ from hovtakt.sessions.sections import Gait
 from hovtakt.text_search import matches_search
 from hovtakt.users.access import is_user_visible
 from hovtakt.users.models import User
-from hovtakt.users.queries import select_contact_ids, select_listed_user_count
+from hovtakt.users.queries import select_listed_user_count, select_stablemate_ids
 
 HORSE_NAME_KEYSET = Keyset(columns=(Horse.search_name, Horse.id), cursor_type=TEXT_CURSOR)
 
@@ -44,11 +41,12 @@ def select_horse_listings(viewer_id: UUID) -> HorseListingSelect:
 
 
 def select_matching_horses(*, viewer_id: UUID, query: str) -> HorseListingSelect:
-    """Select horses by name, or the horses of the viewer's contacts if `query` is blank."""
+    """Select horses by name, or those of stablemates and followed riders if `query` is blank."""
     statement = select_horse_listings(viewer_id)
     if not query.strip():
+        owner_ids = union_all(select_stablemate_ids(viewer_id), select_followed_user_ids(viewer_id))
         return statement.where(
-            Horse.members.any(HorseMember.user_id.in_(select_contact_ids(viewer_id)))
+            Horse.members.any(HorseMember.user_id.in_(owner_ids), role=HorseRole.OWNER)
         )
     return statement.where(matches_search(Horse.search_name, query))
 
@@ -69,9 +67,12 @@ async def count_follows(
     db_session: AsyncSession, *, viewer_id: UUID, rider_id: UUID
 ) -> tuple[int, int]:
     """Count the rider's followers, and followed riders and horses, that the viewer may see."""
-    user_count = select_listed_user_count(viewer_id)
-    follower_count = user_count.where(User.id.in_(select_follower_ids(rider_id)))
-    followed_user_count = user_count.where(User.id.in_(select_followed_user_ids(rider_id)))
+    follower_count = select(func.count()).where(
+        UserFollow.user_id == rider_id, is_user_visible(UserFollow.follower_id, viewer_id)
+    )
+    followed_user_count = select_listed_user_count(viewer_id).where(
+        User.id.in_(select_followed_user_ids(rider_id))
+    )
     followed_horse_count = select(func.count()).where(
         Horse.id.in_(select_followed_horse_ids(rider_id)), is_horse_visible(viewer_id)
     )

@@ -17,5 +17,5 @@ async def get_profile(context: RequestContext, user: CurrentUser, rider_id: Path
 async def search_horses(
     context: RequestContext, user: CurrentUser, page: PageQuery, query: SearchQuery = ""
 ) -> Page[HorseListing]:
-    """Find horses by name, ignoring case and accents. A blank `q` lists the contacts' horses."""
+    """Find horses by name, ignoring case and accents. A blank `q` lists suggestions."""
     return await service.search_horses(context, user=user, query=query, page=page)

@@ -37,30 +37,40 @@ def select_listed_user_count(viewer_id: UUID) -> Select[int]:
     return select(func.count()).select_from(User).where(is_user_listed(viewer_id))
 
 
+def select_stablemate_ids(user_id: UUID) -> Select[UUID]:
+    """Select the members of the user's stable, including the user."""
+    stable_id = select(User.stable_id).where(User.id == user_id).correlate(None).scalar_subquery()
+    return select(User.id).where(User.stable_id == stable_id).correlate(None)
+
+
+def _is_related_user(user_id: UUID) -> ColumnElement[bool]:
+    return User.id.in_(
+        union_all(
+            select_follower_ids(user_id),
+            select_followed_user_ids(user_id),
+            select_stablemate_ids(user_id),
+            select(HorseMember.user_id)
+            .where(HorseMember.horse_id.in_(select_member_horse_ids(user_id)))
+            .correlate(None),
+        )
+    )
+
+
 def select_contact_ids(user_id: UUID) -> Select[UUID]:
     """Select the user's visible followers, followed riders, stablemates and horse co-members."""
-    stable_id = select(User.stable_id).where(User.id == user_id).correlate(None).scalar_subquery()
-    related_user_ids = union_all(
-        select_follower_ids(user_id),
-        select_followed_user_ids(user_id),
-        select(User.id).where(User.stable_id == stable_id).correlate(None),
-        select(HorseMember.user_id)
-        .where(HorseMember.horse_id.in_(select_member_horse_ids(user_id)))
-        .correlate(None),
-    )
     return (
         select(User.id)
-        .where(User.id.in_(related_user_ids), User.id != user_id, is_user_listed(user_id))
+        .where(User.id != user_id, is_user_listed(user_id), _is_related_user(user_id))
         .correlate(None)
     )
 
 
 def select_matching_users(*, viewer_id: UUID, query: str) -> Select[User]:
     """Select other riders by name, or the viewer's contacts if `query` is blank."""
-    statement = select_listed_users(viewer_id)
+    statement = select_listed_users(viewer_id).where(User.id != viewer_id)
     if not query.strip():
-        return statement.where(User.id.in_(select_contact_ids(viewer_id)))
-    return statement.where(User.id != viewer_id, matches_search(User.search_name, query))
+        return statement.where(_is_related_user(viewer_id))
+    return statement.where(matches_search(User.search_name, query))
 
 
 async def filter_visible_user_ids(

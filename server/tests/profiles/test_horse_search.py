@@ -21,7 +21,7 @@ async def test_search_omits_a_deleted_horse(client, db_session, horse):
     assert list_item_values(await client.get("/search/horses?q=hrafna"), "name") == []
 
 
-async def test_blank_query_lists_only_the_horses_of_contacts(client, db_session, user, other_user):
+async def test_blank_query_suggests_a_followed_riders_horse(client, db_session, user, other_user):
     await follow_user(db_session, follower=user, user=other_user)
     await create_horse(db_session, owner=other_user, name="Glói")
     await create_horse(db_session, owner=await create_user(db_session), name="Vindur")

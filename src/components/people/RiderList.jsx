@@ -12,9 +12,10 @@ const renderFollowButton = rider => (
   <FollowButton targetType="user" targetId={rider.id} name={rider.displayName} />
 );
 
-function RiderRow({ rider, isStableShown, renderAction }) {
+function RiderRow({ user, isStableShown, renderAction }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const rider = { ...user, displayName: user.displayName ?? t('people.unnamed') };
   const isOwnRow = rider.id === useUserRuntime().userId;
   const stableName = isStableShown ? rider.stable?.name : null;
   return (
@@ -36,7 +37,7 @@ export function RiderList({ isStableShown = true, renderAction = renderFollowBut
     <QueryList
       gap="sm"
       renderItem={({ item }) => (
-        <RiderRow rider={item} isStableShown={isStableShown} renderAction={renderAction} />
+        <RiderRow user={item} isStableShown={isStableShown} renderAction={renderAction} />
       )}
       {...props}
     />

@@ -31,7 +31,7 @@ export function useRefreshProfile(riderId) {
     );
 }
 
-/** Horses whose name contains `searchText`. An empty text gives the horses of the user's contacts. */
+/** Horses whose name contains `searchText`. An empty text gives suggestions. */
 export function useHorseSearch(searchText) {
   return usePagedQuery({
     queryKey: queryKeys.horseSearch(searchText),

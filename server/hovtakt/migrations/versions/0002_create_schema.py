@@ -446,7 +446,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("follower_id", "user_id", name=op.f("pk_user_follows")),
     )
-    op.create_index(op.f("ix_user_follows_user_id"), "user_follows", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_user_follows_user_id_created_at_follower_id"),
+        "user_follows",
+        ["user_id", "created_at", "follower_id"],
+        unique=False,
+    )
     op.create_table(
         "challenge_clubs",
         sa.Column("challenge_id", sa.Uuid(), nullable=False),
@@ -730,7 +735,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("follower_id", "horse_id", name=op.f("pk_horse_follows")),
     )
-    op.create_index(op.f("ix_horse_follows_horse_id"), "horse_follows", ["horse_id"], unique=False)
+    op.create_index(
+        op.f("ix_horse_follows_horse_id_created_at_follower_id"),
+        "horse_follows",
+        ["horse_id", "created_at", "follower_id"],
+        unique=False,
+    )
     op.create_table(
         "horse_members",
         sa.Column("horse_id", sa.Uuid(), nullable=False),
