@@ -5,10 +5,9 @@ import { createThemedStyles } from '../../theme';
 import { Metric } from '../Metric';
 import { Row } from '../Stack';
 
-/** Distance, time and mean speed. A session without distance shows only its time. */
-export function SessionFigures({ session: { distanceM, durationS, source }, size = 'card' }) {
+/** Distance, time and mean speed as `{label, value}`. A session without distance has only its time. */
+export function useSessionFigures({ distanceM, durationS, source }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { formatElapsedTime, formatKilometres, formatSpeed } = useFormatters();
   const isManual = source === 'manual';
   const hasDistance = distanceM > 0;
@@ -17,16 +16,16 @@ export function SessionFigures({ session: { distanceM, durationS, source }, size
     isManual ? ['minutes', Math.round(durationS / 60)] : ['time', formatElapsedTime(durationS)],
     hasDistance && ['meanSpeed', formatSpeed(distanceM / durationS)],
   ].filter(Boolean);
+  return figures.map(([name, value]) => ({ label: t(`sessions.figures.${name}`), value }));
+}
+
+export function SessionFigures({ session, size = 'card' }) {
+  const styles = useStyles();
+  const figures = useSessionFigures(session);
   return (
     <Row isWrapping align="flex-end" style={styles.row}>
-      {figures.map(([name, value]) => (
-        <Metric
-          key={name}
-          size={size}
-          label={t(`sessions.figures.${name}`)}
-          value={value}
-          style={styles.figure}
-        />
+      {figures.map(({ label, value }) => (
+        <Metric key={label} size={size} label={label} value={value} style={styles.figure} />
       ))}
     </Row>
   );
