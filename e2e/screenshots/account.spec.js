@@ -32,7 +32,7 @@ test('sign-in', async ({ phone, captureScreen }) => {
 
   await phone.setOnline(false);
   await phone.openLink('email-link?code=offline');
-  await phone.getByText(t('common.errorStates.offline.title')).waitFor();
+  await phone.getByText(t('account.link.failure')).waitFor();
   await captureScreen('account-link-offline');
 
   await phone.stallRequests('/auth/email-link/preview');

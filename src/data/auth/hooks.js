@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
+import { offerPasswordReset } from '../../auth/offerPasswordReset';
 import { useAppRuntime, useUserRuntime } from '../../runtime/contexts';
 import { queryKeys } from '../queryKeys';
 import {
@@ -61,8 +62,9 @@ export function useProviderSignIn() {
       if (result) {
         const { displayName, ...credentials } = result;
         const body = { ...credentials, ...getAccountDefaults(runtime) };
-        const tokens = await requestTokens(runtime.publicApi, body);
-        await runtime.auth.signIn(tokens, { suggestedName: displayName });
+        const signIn = await requestTokens(runtime.publicApi, body);
+        await runtime.auth.signIn(signIn, { suggestedName: displayName });
+        offerPasswordReset(runtime.pendingLink, signIn);
       }
     },
   });

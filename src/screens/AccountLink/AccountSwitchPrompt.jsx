@@ -2,6 +2,7 @@ import switchIcon from '@iconify-icons/mdi/account-switch-outline';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { AddressMessage } from '../../components/account/AddressMessage';
 import { useUnsavedWorkWarning } from '../../components/account/useUnsavedWorkWarning';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
@@ -17,7 +18,7 @@ export function AccountSwitchPrompt({ currentEmail, email, onConfirm }) {
       <EmptyState
         icon={switchIcon}
         title={t('account.switch.title')}
-        message={t('account.switch.message', { currentEmail, email })}
+        message={<AddressMessage text={t('account.switch.message', { currentEmail, email })} />}
         action={{ label: t('account.switch.confirm'), onPress: onConfirm }}
         secondaryAction={{ label: t('account.switch.cancel'), onPress: () => navigation.goBack() }}
       />

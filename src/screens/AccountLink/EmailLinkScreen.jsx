@@ -1,24 +1,29 @@
-import { QueryBoundary } from '../../components/QueryBoundary';
+import { getQueryError } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useEmailLinkPreview } from '../../data/auth/hooks';
-import { ExpiredLink } from './ExpiredLink';
+import { LinkFailure } from './LinkFailure';
 import { LinkRedemption } from './LinkRedemption';
 import { LinkSkeleton } from './LinkSkeleton';
 
-export function EmailLinkScreen({ route }) {
-  const code = route.params?.code ?? '';
+function LinkContent({ code }) {
   const query = useEmailLinkPreview(code);
+  const error = getQueryError(query);
 
+  function handleRetry() {
+    query.refetch();
+  }
+
+  if (query.data) {
+    return <LinkRedemption code={code} link={query.data} />;
+  }
+  return error ? <LinkFailure error={error} onRetry={handleRetry} /> : <LinkSkeleton />;
+}
+
+export function EmailLinkScreen({ route }) {
   return (
     <Screen header={<ScreenHeader dismissal="close" />}>
-      {query.error?.code === 'link_expired' ? (
-        <ExpiredLink />
-      ) : (
-        <QueryBoundary query={query} skeleton={<LinkSkeleton />}>
-          {link => <LinkRedemption code={code} link={link} />}
-        </QueryBoundary>
-      )}
+      <LinkContent code={route.params?.code ?? ''} />
     </Screen>
   );
 }

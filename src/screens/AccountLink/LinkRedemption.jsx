@@ -3,14 +3,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { offerPasswordReset } from '../../auth/offerPasswordReset';
+import { AddressMessage } from '../../components/account/AddressMessage';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
 import { useToast } from '../../components/overlays/Toast';
 import { useRedeemEmailLink } from '../../data/auth/hooks';
 import { queryKeys } from '../../data/queryKeys';
 import { useAppRuntime, useUserRuntime } from '../../runtime/contexts';
 import { AccountSwitchPrompt } from './AccountSwitchPrompt';
-import { ExpiredLink } from './ExpiredLink';
+import { LinkFailure } from './LinkFailure';
 import { LinkSkeleton } from './LinkSkeleton';
 
 const findRoute = (navigation, name) =>
@@ -45,25 +46,19 @@ export function LinkRedemption({ code, link: { email, purpose } }) {
     }
   }
 
-  function handleRedeemed({ canResetPassword, isPasswordRevoked }) {
+  function handleRedeemed(signIn) {
     // A change of account replaces the whole navigator instead.
     if (email === currentEmail && navigation.isFocused()) {
       leaveScreen();
       showToast(t('account.link.verified'));
     }
-    if (canResetPassword) {
-      const reason = isPasswordRevoked ? 'revoked' : 'reset';
-      pendingLink.setState({ url: `hovtakt://settings/password?reason=${reason}` });
-    }
+    offerPasswordReset(pendingLink, signIn);
   }
 
   const redeemLink = () => mutate(code);
 
-  if (error?.code === 'link_expired') {
-    return <ExpiredLink />;
-  }
   if (error) {
-    return <ErrorState error={error} onRetry={redeemLink} />;
+    return <LinkFailure error={error} onRetry={redeemLink} />;
   }
   if (isExpected || !isIdle) {
     return <LinkSkeleton />;
@@ -75,7 +70,7 @@ export function LinkRedemption({ code, link: { email, purpose } }) {
     <EmptyState
       icon={emailIcon}
       title={t('account.link.title')}
-      message={t('account.link.message', { email, context: purpose })}
+      message={<AddressMessage text={t('account.link.message', { email, context: purpose })} />}
       action={{ label: t('account.link.confirm'), onPress: redeemLink }}
       secondaryAction={{ label: t('account.link.cancel'), onPress: () => navigation.goBack() }}
     />

@@ -1,6 +1,7 @@
 import sentIcon from '@iconify-icons/mdi/email-fast-outline';
 import { useTranslation } from 'react-i18next';
 
+import { AddressMessage } from '../../components/account/AddressMessage';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { FormError } from '../../components/forms/FormError';
@@ -33,7 +34,11 @@ export function LinkSentScreen({ route }) {
       <EmptyState
         icon={sentIcon}
         title={t('account.linkSent.title')}
-        message={t('account.linkSent.message', { email, goal: t(`account.linkSent.${purpose}`) })}
+        message={
+          <AddressMessage
+            text={t('account.linkSent.message', { email, goal: t(`account.linkSent.${purpose}`) })}
+          />
+        }
       />
     </Screen>
   );

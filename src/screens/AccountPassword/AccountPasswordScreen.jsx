@@ -1,6 +1,7 @@
 import lockIcon from '@iconify-icons/mdi/lock-plus-outline';
 import { useTranslation } from 'react-i18next';
 
+import { AddressMessage } from '../../components/account/AddressMessage';
 import { EmptyState } from '../../components/EmptyState';
 import { useToast } from '../../components/overlays/Toast';
 import { Screen } from '../../components/Screen';
@@ -32,7 +33,7 @@ export function AccountPasswordScreen({ navigation, route }) {
       <EmptyState
         icon={lockIcon}
         title={t('settings.password.missingTitle')}
-        message={t('settings.password.missingMessage', { email })}
+        message={<AddressMessage text={t('settings.password.missingMessage', { email })} />}
         action={{ label: t('settings.sendLink'), ...resetAction }}
       />
     </Screen>

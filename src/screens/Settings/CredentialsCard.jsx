@@ -17,15 +17,15 @@ export function CredentialsCard({ me }) {
       {me.isEmailVerified ? (
         <ListRow
           icon={emailIcon}
-          title={me.email}
-          subtitle={t('settings.email.verified')}
+          title={t('settings.email.verified')}
+          subtitle={me.email}
           trailing={<Icon icon={verifiedIcon} size={20} color="success" />}
         />
       ) : (
         <ListRow
           icon={emailIcon}
-          title={me.email}
-          subtitle={t('settings.email.unverified')}
+          title={t('settings.email.unverified')}
+          subtitle={me.email}
           onPress={() => navigation.navigate('AccountEmail')}
         />
       )}

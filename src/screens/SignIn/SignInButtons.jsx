@@ -18,6 +18,7 @@ export function SignInButtons() {
   const navigation = useNavigation();
   const providers = useIdentityProviders();
   const signIn = useProviderSignIn();
+  const pendingProvider = signIn.isPending ? signIn.variables : null;
 
   return (
     <>
@@ -27,7 +28,7 @@ export function SignInButtons() {
           key={provider}
           {...APPEARANCES[provider]}
           label={t(`account.continueWith.${provider}`)}
-          isBusy={signIn.isPending && signIn.variables === provider}
+          isBusy={provider === pendingProvider}
           isDisabled={signIn.isPending}
           onPress={() => signIn.mutate(provider)}
         />

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeIdentityProviders } from '../../../dev/fakes/identityProviders';
 import { buildErrorReply } from '../../../test/createFakeApi';
+import { buildTokens } from '../../../test/factories/users';
 import { renderApp } from '../../../test/renderApp';
 
 function renderSignIn({ credentials, providers = ['apple', 'google'], handlers }) {
@@ -44,4 +45,16 @@ test('says that the provider is unavailable', async () => {
   await user.press(await findGoogleButton());
 
   expect(await screen.findByText(/Inloggningstjänsten svarar inte/)).toBeOnTheScreen();
+});
+
+test('says that a provider sign-in has revoked the password', async () => {
+  const signIn = buildTokens({ canResetPassword: true, isPasswordRevoked: true });
+  const { user } = await renderSignIn({
+    credentials: { google: { identityToken: 'token-1' } },
+    handlers: { 'POST /auth/google': signIn },
+  });
+
+  await user.press(await findGoogleButton());
+
+  expect(await screen.findByText(/tidigare lösenordet tagits bort/)).toBeOnTheScreen();
 });
