@@ -17,7 +17,7 @@ export function LiveShareRow() {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isEnabled = useLiveShareState(state => state.isEnabled);
   const contacts = useLiveShareState(state => state.contacts);
-  const names = contacts.map(contact => contact.displayName).join(', ');
+  const firstNames = contacts.map(({ displayName }) => displayName.split(' ')[0]).join(', ');
   const openSheet = () => setIsSheetOpen(true);
   // Fetched before the ride, so that contacts can be chosen later without a signal.
   useRiderSearch('');
@@ -35,10 +35,10 @@ export function LiveShareRow() {
       <SwitchRow
         icon={liveIcon}
         title={t('live.share')}
-        subtitle={names || t('live.chooseContacts')}
-        action={names ? editButton : null}
+        subtitle={firstNames || t('live.chooseContacts')}
+        action={firstNames ? editButton : null}
         value={isEnabled}
-        onChange={names ? liveShare.setEnabled : openSheet}
+        onChange={firstNames ? liveShare.setEnabled : openSheet}
       />
       {isSheetOpen ? <LiveShareSheet onClose={() => setIsSheetOpen(false)} /> : null}
     </>
