@@ -94,7 +94,7 @@ export function createImportBatch({ services, userId, api, queryClient, sync }) 
     },
 
     retryFailedItems(horse) {
-      updateItems(({ status }) => status === 'failed', { status: 'reading' });
+      updateItems(({ status }) => status === 'failed', { status: 'reading', error: null });
       return previewItems(horse);
     },
 

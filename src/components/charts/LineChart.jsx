@@ -9,22 +9,27 @@ const MAX_DOT_COUNT = 24;
 // The share of the height below the lowest value, so that the area under the line stays visible.
 const BASE_FRACTION = 0.25;
 
-function projectValues(values, width, height) {
+function projectValues({ values, positions, width, height }) {
   const minValue = Math.min(...values);
   const range = Math.max(...values) - minValue;
   const bottom = height * (1 - BASE_FRACTION);
   return values.map((value, index) => ({
-    x: INSET + (index / (values.length - 1)) * (width - 2 * INSET),
+    x:
+      INSET +
+      ((positions[index] - positions[0]) / (positions.at(-1) - positions[0])) * (width - 2 * INSET),
     y: bottom - (range === 0 ? 0.5 : (value - minValue) / range) * (bottom - INSET),
   }));
 }
 
-/** The trend of two or more evenly spaced `values`. The highest has a filled dot. */
-export function LineChart({ label, values, height = 72 }) {
+/**
+ * The trend of two or more `values`, at ascending `positions` or else evenly spaced. The highest has
+ * a filled dot.
+ */
+export function LineChart({ label, values, positions = [...values.keys()], height = 72 }) {
   const { colors } = useTheme();
   const gradientId = useId();
   const [width, setWidth] = useState(0);
-  const points = projectValues(values, width, height);
+  const points = projectValues({ values, positions, width, height });
   const linePath = `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}`;
   const peak = points[values.lastIndexOf(Math.max(...values))];
   const dots = points.length <= MAX_DOT_COUNT ? points : [];

@@ -1,7 +1,5 @@
-import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { useToday } from '../../hooks/useClockValue';
 import { useIsCompact } from '../../hooks/useIsCompact';
@@ -12,34 +10,10 @@ import { selectById } from '../../theme/selectById';
 import { AppText } from '../AppText';
 import { Landscape } from '../Landscape';
 import { Photo } from '../Photo';
+import { PictureShade } from './PictureShade';
 
 const STATUS_BAR_OPACITIES = [0.55, 0];
 const CAPTION_OPACITIES = [0, 0.55, 0.75, 0.9, 1];
-
-/** Fills the parent with `opacities` from top to bottom, so white text is readable on snow. */
-function Shade({ opacities, style }) {
-  const { pictureShade } = useTheme().colors;
-  const gradientId = useId();
-  return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, style]}>
-      <Svg width="100%" height="100%">
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            {opacities.map((opacity, index) => (
-              <Stop
-                key={index}
-                offset={index / (opacities.length - 1)}
-                stopColor={pictureShade}
-                stopOpacity={opacity}
-              />
-            ))}
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
-    </View>
-  );
-}
 
 /** Fills the parent with `photo`, over the landscape that belongs to `horseId`. */
 export function HorsePicture({ horseId, photo }) {
@@ -66,10 +40,12 @@ export function HorseCover({ horse, nameRole, style, captionStyle, children }) {
   return (
     <View style={[styles.cover, style]}>
       <HorsePicture horseId={horse.id} photo={horse.photo} />
-      {horse.photo ? <Shade opacities={STATUS_BAR_OPACITIES} style={styles.topShade} /> : null}
+      {horse.photo ? (
+        <PictureShade opacities={STATUS_BAR_OPACITIES} style={styles.topShade} />
+      ) : null}
       {children}
       <View style={[styles.caption, captionStyle]}>
-        <Shade opacities={CAPTION_OPACITIES} />
+        <PictureShade opacities={CAPTION_OPACITIES} />
         <AppText
           role={nameRole}
           variant={isCompact ? 'heading' : 'title'}

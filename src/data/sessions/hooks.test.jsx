@@ -17,6 +17,7 @@ import { decodeRoutePreview, encodeTrack } from '../../recording/trackCodec';
 import { UserRuntimeContext } from '../../runtime/contexts';
 import { queryKeys } from '../queryKeys';
 import {
+  useFilteredHorseSessions,
   useHorseSessions,
   useSession,
   useSessionTrack,
@@ -135,6 +136,26 @@ describe('diaries', () => {
     const queryKey = queryKeys.horseSessions(HORSE_ID, {});
     const { meta, state } = app.queryClient.getQueryCache().find({ queryKey });
     expect([meta.isPersisted, state.status]).toEqual([true, 'success']);
+  });
+});
+
+describe('diary search', () => {
+  const HORSE_DIARY_ROUTE = `GET /horses/${HORSE_ID}/sessions`;
+  const useSearch = () => useFilteredHorseSessions(HORSE_ID, { q: 'pigg' });
+
+  test('lists only the unsent sessions that match', async () => {
+    const { app, getResult } = await renderDataHook(useSearch);
+    await act(() => app.createSession(buildSessionInput({ notes: 'Pigg' })));
+    await act(() => app.createSession(buildSessionInput({ id: 'other-session', notes: 'Trött' })));
+    expect(getResult().data).toMatchObject([{ notes: 'Pigg' }]);
+  });
+
+  test('finds a note whose edit is unsent', async () => {
+    const { app, getResult } = await renderDataHook(useSearch, {
+      [HORSE_DIARY_ROUTE]: ({ params }) => buildPage(params.q ? [] : [buildSessionSummary()]),
+    });
+    await act(() => app.updateSession(buildSession(), { notes: 'Pigg' }));
+    expect(getResult().data).toMatchObject([{ notes: 'Pigg' }]);
   });
 });
 

@@ -1,3 +1,4 @@
+import searchIcon from '@iconify-icons/mdi/magnify';
 import diaryIcon from '@iconify-icons/mdi/notebook-outline';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,10 @@ export function EmptyDiary({ horse }) {
     label: t('horses.diary.logSession'),
     onPress: () => navigation.navigate('QuickLog', { horseId: horse.id }),
   };
+  const importAction = {
+    label: t('gpx.importAction'),
+    onPress: () => navigation.navigate('GpxImport', { horseId: horse.id }),
+  };
   return (
     <EmptyState
       icon={diaryIcon}
@@ -22,6 +27,19 @@ export function EmptyDiary({ horse }) {
         horse: getShortHorseName(horse.name),
       })}
       action={canLog ? action : null}
+      secondaryAction={canLog ? importAction : null}
+    />
+  );
+}
+
+export function NoDiaryMatches({ onClearFilters }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={searchIcon}
+      title={t('horses.filters.emptyTitle')}
+      message={t('horses.filters.emptyMessage')}
+      secondaryAction={{ label: t('horses.filters.clear'), onPress: onClearFilters }}
     />
   );
 }

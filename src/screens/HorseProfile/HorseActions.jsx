@@ -1,6 +1,7 @@
 import membersIcon from '@iconify-icons/mdi/account-multiple-outline';
 import moreIcon from '@iconify-icons/mdi/dots-horizontal';
 import leaveIcon from '@iconify-icons/mdi/exit-to-app';
+import importIcon from '@iconify-icons/mdi/file-import-outline';
 import pencilIcon from '@iconify-icons/mdi/pencil-outline';
 import transferIcon from '@iconify-icons/mdi/swap-horizontal';
 import deleteIcon from '@iconify-icons/mdi/trash-can-outline';
@@ -59,6 +60,11 @@ export function HorseActions({ horse }) {
       label: t('horses.members.title'),
       icon: membersIcon,
       onPress: () => navigation.navigate('HorseMembers', { horseId: horse.id }),
+    },
+    hasPermission(horse, 'log_session') && {
+      label: t('gpx.importAction'),
+      icon: importIcon,
+      onPress: () => navigation.navigate('GpxImport', { horseId: horse.id }),
     },
     hasPermission(horse, 'transfer') && {
       label: t('horses.transfer.action'),

@@ -12,19 +12,23 @@ import { SessionRow, SessionRowsSkeleton } from '../../components/sessions/Sessi
 import { Column } from '../../components/Stack';
 import { SyncStatusBanner } from '../../components/sync/SyncStatusBanner';
 import { useHorse, useRefreshHorse } from '../../data/horses/hooks';
-import { useHorseSessions } from '../../data/sessions/hooks';
+import { useFilteredHorseSessions } from '../../data/sessions/hooks';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { createThemedStyles } from '../../theme';
-import { EmptyDiary } from './EmptyDiary';
+import { ProgressTab } from '../HorseProgress/ProgressTab';
+import { DiaryFilterBar } from './DiaryFilterBar';
+import { EmptyDiary, NoDiaryMatches } from './EmptyDiary';
 import { MeritsTab } from './MeritsTab';
 import { OverviewTab } from './OverviewTab';
 import { PedigreeTab } from './PedigreeTab';
 import { ProfileTopBar } from './ProfileTopBar';
+import { useDiaryFilters } from './useDiaryFilters';
 
 // The diary is the list's own rows. Other tabs replace the rows, so the cover stays mounted.
 const TABS = [
   { name: 'overview', Content: OverviewTab },
   { name: 'diary' },
+  { name: 'progress', Content: ProgressTab },
   { name: 'merits', Content: MeritsTab },
   { name: 'pedigree', Content: PedigreeTab },
 ];
@@ -39,7 +43,8 @@ function HorseProfile({ horse, tab, onTabChange }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const coverHeight = COVER_HEIGHTS[useIsCompact() ? 'compact' : 'regular'];
-  const sessionsQuery = useHorseSessions(horse.id);
+  const { filters, values, updateValues, clearValues } = useDiaryFilters();
+  const sessionsQuery = useFilteredHorseSessions(horse.id, filters);
   const refreshHorse = useRefreshHorse(horse.id);
   const listRef = useRef(null);
   const [isCoverHidden, setIsCoverHidden] = useState(false);
@@ -48,6 +53,8 @@ function HorseProfile({ horse, tab, onTabChange }) {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [tab]);
 
+  const isFiltered = Object.keys(filters).length > 0;
+  const hasFilterBar = tab.name === 'diary' && (isFiltered || sessionsQuery.data?.length > 0);
   const contentProps = tab.Content && {
     data: [],
     onEndReached: null,
@@ -85,11 +92,25 @@ function HorseProfile({ horse, tab, onTabChange }) {
               onChange={onTabChange}
             />
             {horse.role ? <SyncStatusBanner /> : null}
+            {hasFilterBar ? (
+              <DiaryFilterBar
+                horseId={horse.id}
+                values={values}
+                onChange={updateValues}
+                onSearchFocus={() => listRef.current.scrollToOffset({ offset: coverHeight })}
+              />
+            ) : null}
           </>
         }
         renderItem={renderSession}
         skeleton={<SessionRowsSkeleton />}
-        emptyState={<EmptyDiary horse={horse} />}
+        emptyState={
+          isFiltered ? (
+            <NoDiaryMatches onClearFilters={clearValues} />
+          ) : (
+            <EmptyDiary horse={horse} />
+          )
+        }
         onRefresh={refreshHorse}
         onScroll={handleScroll}
         {...contentProps}

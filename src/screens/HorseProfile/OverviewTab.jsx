@@ -19,6 +19,7 @@ import { hasPermission } from '../../data/horses/permissions';
 import { useWeeklyStatistics } from '../../data/horses/useWeeklyStatistics';
 import { useHorseSessions } from '../../data/sessions/hooks';
 import { EmptyDiary } from './EmptyDiary';
+import { GaitProfileSection } from './GaitProfileSection';
 import { ShoeingCard } from './ShoeingCard';
 import { WeeklyStatisticsCard } from './WeeklyStatisticsCard';
 
@@ -117,6 +118,7 @@ export function OverviewTab({ horse }) {
       <WeeklyStatistics horse={horse} />
       <TodayPlanSection horse={horse} />
       <LatestSessions horse={horse} />
+      {hasPermission(horse, 'log_session') ? <GaitProfileSection horse={horse} /> : null}
       <Members horse={horse} />
       {horse.role ? <HorseFollowBar horse={horse} /> : null}
     </>

@@ -1,4 +1,6 @@
 import menuIcon from '@iconify-icons/mdi/dots-horizontal';
+import shareIcon from '@iconify-icons/mdi/export-variant';
+import exportIcon from '@iconify-icons/mdi/file-export-outline';
 import gaitIcon from '@iconify-icons/mdi/horseshoe';
 import editIcon from '@iconify-icons/mdi/pencil-outline';
 import deleteIcon from '@iconify-icons/mdi/trash-can-outline';
@@ -11,8 +13,11 @@ import { useConfirmation } from '../../components/overlays/ConfirmationDialog';
 import { useToast } from '../../components/overlays/Toast';
 import { RoundIconButton } from '../../components/RoundIconButton';
 import { formatSessionTitle } from '../../components/sessions/formatSessionTitle';
+import { hasRoutePreview } from '../../components/sessions/RoutePreview';
 import { VISIBILITY_ICONS } from '../../components/sessions/sessionIcons';
+import { Row } from '../../components/Stack';
 import { useSessionActions } from '../../data/sessions/hooks';
+import { useGpxExport } from './useGpxExport';
 import { VisibilitySheet } from './VisibilitySheet';
 
 export function AuthorMenu({ session, onShowSections }) {
@@ -21,6 +26,7 @@ export function AuthorMenu({ session, onShowSections }) {
   const requestConfirmation = useConfirmation();
   const { showToast, showErrorToast } = useToast();
   const { deleteSession } = useSessionActions();
+  const exportRide = useGpxExport(session);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isVisibilityOpen, setIsVisibilityOpen] = useState(false);
 
@@ -62,6 +68,12 @@ export function AuthorMenu({ session, onShowSections }) {
       icon: VISIBILITY_ICONS[session.visibility],
       onPress: () => setIsVisibilityOpen(true),
     },
+    hasRoutePreview(session) && {
+      label: t('gpx.export.action'),
+      description: t('gpx.export.description'),
+      icon: exportIcon,
+      onPress: exportRide,
+    },
     {
       label: t('sessions.delete.action'),
       icon: deleteIcon,
@@ -71,7 +83,13 @@ export function AuthorMenu({ session, onShowSections }) {
   ];
 
   return (
-    <>
+    <Row gap="sm">
+      <RoundIconButton
+        icon={shareIcon}
+        variant="overlay"
+        label={t('shareCard.title')}
+        onPress={() => navigation.navigate('ShareCard', { sessionId: session.id })}
+      />
       <RoundIconButton
         icon={menuIcon}
         variant="overlay"
@@ -88,6 +106,6 @@ export function AuthorMenu({ session, onShowSections }) {
       {isVisibilityOpen ? (
         <VisibilitySheet session={session} onClose={() => setIsVisibilityOpen(false)} />
       ) : null}
-    </>
+    </Row>
   );
 }
