@@ -2,6 +2,8 @@
 
 from uuid import UUID
 
+from sqlalchemy import and_, or_
+
 from hovtakt.context import Context
 from hovtakt.database import lock_id
 from hovtakt.errors import ApiError, ForbiddenError, NotFoundError
@@ -26,9 +28,11 @@ class TooManyMembersError(ApiError):
 
 async def list_members(context: Context, *, user: User, horse_id: UUID) -> HorseMemberList:
     _, viewer_role = await require_visible_horse(context, user=user, horse_id=horse_id)
+    user_condition = is_user_visible(User.id, user.id)
     # A block must not hide a member from those who can remove that member.
-    can_manage = HorsePermission.MANAGE_MEMBERS in list_permissions(viewer_role)
-    user_condition = User.deleted_at.is_(None) if can_manage else is_user_visible(User.id, user.id)
+    if HorsePermission.MANAGE_MEMBERS in list_permissions(viewer_role):
+        is_removable = and_(HorseMember.role != HorseRole.OWNER, User.deleted_at.is_(None))
+        user_condition = or_(user_condition, is_removable)
     rows = await queries.list_members(
         context.db_session, horse_id=horse_id, user_condition=user_condition
     )

@@ -71,6 +71,15 @@ async def test_owner_still_sees_a_member_after_a_block(client, db_session, user,
     assert ("Sara Nyberg", "rider") in await list_members(client, horse)
 
 
+async def test_block_hides_the_owner_from_a_coowner(
+    client, other_client, db_session, user, other_user, horse
+):
+    await set_member(client, horse, other_user.id, "coowner")
+    await block_user(db_session, blocker=user, blocked=other_user)
+
+    assert await list_members(other_client, horse) == [("Sara Nyberg", "coowner")]
+
+
 async def test_block_hides_a_member_from_a_non_member(
     client, other_client, db_session, other_user, horse
 ):
