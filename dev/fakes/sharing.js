@@ -7,6 +7,9 @@ export function createFakeShareSheet() {
     async shareFile(file) {
       sharedItems.push(file);
     },
+    async removeSharedFiles() {
+      sharedItems.length = 0;
+    },
 
     sharedItems,
   };

@@ -1,6 +1,8 @@
 /** Every query key. A plain array is a prefix that invalidates the keys below it. */
 export const queryKeys = {
   me: ['me'],
+  deletionPreview: ['deletionPreview'],
+  dataExport: ['dataExport'],
   identityProviders: ['identityProviders'],
   emailLink: code => ['emailLink', code],
 

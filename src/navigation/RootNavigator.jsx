@@ -5,6 +5,7 @@ import { AwardCelebration } from '../components/awards/AwardCelebration';
 import { NotificationBanner } from '../components/notifications/NotificationBanner';
 import { OverlayHost } from '../components/overlays/OverlayHost';
 import { useAppRuntime, UserRuntimeContext } from '../runtime/contexts';
+import { AccountDeletedSheet } from '../screens/DeleteAccount/AccountDeletedSheet';
 import { StartupFailureScreen, StartupScreen } from '../screens/Startup/StartupScreen';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
@@ -24,6 +25,7 @@ export function RootNavigator() {
       <QueryClientProvider client={runtime.publicQueryClient}>
         <OverlayHost>
           <SignedOutNavigator />
+          <AccountDeletedSheet />
         </OverlayHost>
       </QueryClientProvider>
     );

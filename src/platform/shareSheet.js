@@ -3,22 +3,28 @@ import Share from 'react-native-share';
 
 import { convertPathToUri, convertUriToPath } from './fileUris';
 
+const SHARE_DIRECTORY = `${fs.CachesDirectoryPath}/share`;
+
+async function removeSharedFiles() {
+  if (await fs.exists(SHARE_DIRECTORY)) {
+    await fs.unlink(SHARE_DIRECTORY);
+  }
+}
+
 /**
  * Android shares only from the cache directory, and recipients see the name that the file has on
  * disk. A recipient may read the copy after the sheet closes, so it stays until the next share.
  */
 async function copyToShareDirectory(uri, fileName) {
-  const directory = `${fs.CachesDirectoryPath}/share`;
-  if (await fs.exists(directory)) {
-    await fs.unlink(directory);
-  }
-  await fs.mkdir(directory);
-  const path = `${directory}/${fileName.replaceAll('/', '-')}`;
+  await removeSharedFiles();
+  await fs.mkdir(SHARE_DIRECTORY);
+  const path = `${SHARE_DIRECTORY}/${fileName.replaceAll('/', '-')}`;
   await fs.copyFile(convertUriToPath(uri), path);
   return convertPathToUri(path);
 }
 
 export const shareSheet = {
+  removeSharedFiles,
   async shareText(message) {
     await Share.open({ message, failOnCancel: false });
   },

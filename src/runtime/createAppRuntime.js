@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { createAuth } from '../auth/createAuth';
 import { createApiClient } from '../data/createApiClient';
 import { createLanguagePreference } from '../data/me/createLanguagePreference';
+import { createAccountDeletion } from '../data/privacy/createAccountDeletion';
 import { connectQueryManagers, createQueryClient } from '../data/queryCache';
 import { createI18n, selectLanguage } from '../i18n/createI18n';
 import { createPendingLink } from './createPendingLink';
@@ -66,6 +67,12 @@ export function createAppRuntime(services) {
     publicQueryClient: createQueryClient(),
     pendingLink: createPendingLink(services),
     auth,
+    accountDeletion: createAccountDeletion({
+      services,
+      publicApi,
+      auth,
+      waitForUserSwitch: () => lastTransition,
+    }),
     store,
     start,
     dispose: () => enqueueTransition(disposeUserRuntime),
