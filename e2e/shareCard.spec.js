@@ -1,7 +1,7 @@
 import { createAccount } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { createHorse, launchHorseProfile } from './support/horses';
-import { buildRideFile, pickGpxFiles, readSharedFile } from './support/progress';
+import { openUnsentRide, readSharedFile } from './support/progress';
 import { createGpsRide } from './support/sessions';
 
 const readPngSize = buffer => ({ width: buffer.readUInt32BE(16), height: buffer.readUInt32BE(20) });
@@ -24,13 +24,8 @@ for (const template of ['Rutt', 'Foto']) {
 test('the card of an unsent ride has no route', async ({ phone }) => {
   const account = await createAccount();
   await launchHorseProfile(phone, account, await createHorse(account));
-  await phone.stallRequests('/sessions');
-  await phone.pressButton('Importera GPX-filer');
-  await pickGpxFiles(phone, [buildRideFile({ name: 'Hem', startedAt: '2024-06-02T06:00:00Z' })]);
-  await phone.pressButton('Importera 1 ritt');
-  await phone.pressButton('Klar');
+  await openUnsentRide(phone);
 
-  await phone.getByText('Morgonritt').click();
   await phone.pressButton('Dela som bild');
 
   await expect(phone.getByText('Rutten kan vara med när ritten har skickats.')).toBeVisible();

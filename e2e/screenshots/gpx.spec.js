@@ -50,6 +50,19 @@ test('GPX import', async ({ phone, captureScreen }) => {
   await captureScreen('gpx-reading');
 });
 
+test('GPX import in progress', async ({ phone, captureScreen }) => {
+  const account = await createAccount();
+  await createHorse(account);
+  await phone.launch(account);
+  await phone.openLink('import');
+  await pickGpxFiles(phone, RIDE_FILES);
+  await phone.page.evaluate(() => {
+    window.preview.services.fileStorage.writeText = () => new Promise(() => {});
+  });
+  await phone.pressButton(phone.t('gpx.importRides', { count: 2 }));
+  await captureScreen('gpx-importing');
+});
+
 test('GPX import without a horse', async ({ phone, captureScreen }) => {
   await phone.launch(await createAccount());
   await phone.openLink('import');

@@ -2,8 +2,8 @@ import { writeFile } from 'node:fs/promises';
 
 import { createAccount, signInToDemoAccount } from '../support/accounts';
 import { test } from '../support/fixtures';
-import { createHorse } from '../support/horses';
-import { readSharedFile } from '../support/progress';
+import { createHorse, launchHorseProfile } from '../support/horses';
+import { openUnsentRide, readSharedFile } from '../support/progress';
 import { createGpsRide, createManualSession, VARIED_LEGS } from '../support/sessions';
 
 const ROUTE_PATH = '/sessions/*/public-route';
@@ -64,4 +64,15 @@ test('share card without a route', async ({ phone, captureScreen }) => {
   await phone.stallRequests(ROUTE_PATH);
   await openShareCard(phone, await createGpsRide(account, { horseId }));
   await captureScreen('share-card-loading', { isLoading: true });
+});
+
+test('share card of an unsent ride', async ({ phone, captureScreen }) => {
+  const account = await createAccount();
+  await launchHorseProfile(phone, account, await createHorse(account));
+  await openUnsentRide(phone);
+  await phone.pressButton(phone.t('common.moreActions'));
+  await captureScreen('gpx-export-menu');
+  await phone.pressButton(phone.t('common.close'));
+  await phone.pressButton(phone.t('shareCard.title'));
+  await captureScreen('share-card-unsent');
 });

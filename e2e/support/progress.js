@@ -33,6 +33,17 @@ export function buildRideFile({ name, startedAt, durationS = 2100, untimedPointC
 export const pickGpxFiles = (phone, files, labelKey = 'gpx.pickFiles') =>
   phone.chooseFiles(() => phone.pressButton(phone.t(labelKey)), files);
 
+/** Imports a ride that the server never confirms, from an empty horse profile, and opens it. */
+export async function openUnsentRide(phone) {
+  const { t } = phone;
+  await phone.stallRequests('/sessions');
+  await phone.pressButton(t('gpx.importAction'));
+  await pickGpxFiles(phone, [buildRideFile({ name: 'Hem', startedAt: '2024-06-02T06:00:00Z' })]);
+  await phone.pressButton(t('gpx.importRides', { count: 1 }));
+  await phone.pressButton(t('common.done'));
+  await phone.getByText(t('sessions.titles.morning')).click();
+}
+
 /** Runs `share`, and resolves to the `{fileName, mimeType, buffer}` that the share sheet gets. */
 export async function readSharedFile({ page }, share) {
   await share();

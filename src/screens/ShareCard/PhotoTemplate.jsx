@@ -9,8 +9,8 @@ import { CardHeader } from './CardHeader';
 import { CARD_MARGIN } from './cardLayout';
 import { CardTitle } from './CardTitle';
 
-const HEADER_OPACITIES = [0.65, 0.45, 0];
-const TITLE_OPACITIES = [0, 0.5, 0.75, 0.85];
+const HEADER_OPACITIES = [0.6, 0.55, 0.45, 0.25, 0.08, 0];
+const TITLE_OPACITIES = [0, 0.15, 0.48, 0.66, 0.76, 0.82, 0.85];
 
 /** Without a `photo`, or if it fails to load, the picture is the horse's landscape. */
 export function PhotoTemplate({ session, photo, onPhotoLoadEnd }) {
