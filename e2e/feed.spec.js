@@ -131,7 +131,9 @@ test('scrolling loads the next page', async ({ phone }) => {
   await Promise.all(Array.from({ length: 20 }, () => createPost(author)));
   await phone.launch(author);
 
-  await expect(await scrollToCard(phone, 'Äldsta inlägget')).toBeVisible();
+  await scrollToCard(phone, 'Äldsta inlägget');
+
+  await expect(phone.getByText('Äldsta inlägget')).toBeVisible();
 });
 
 test('a start without a network shows the stored feed under a banner', async ({ phone }) => {

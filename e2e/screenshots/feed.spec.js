@@ -9,20 +9,23 @@ const UNKNOWN_ITEM_PATH = 'feed/items/77777777-7777-4777-8777-777777777777';
 
 test('feed cards', async ({ phone, captureScreen }) => {
   const { t } = phone;
-  await phone.launch(await signInToDemoAccount('elin'));
+  const account = await signInToDemoAccount('elin');
+  await phone.launch(account);
   await captureScreen('feed-top');
 
-  for (const [name, text] of [
-    ['ride', t('common.gaits.walk')],
-    ['post', 'runt sjön!'],
-    ['event', 'transporten'],
-    ['result', 'Kvällstölten'],
-    ['award', `${t('feed.kinds.award')} ·`],
-    ['assessment', 'Romme'],
-    ['manual', `${t('sessions.titles.groundwork')} ·`],
+  await scrollToCard(phone, t('common.gaits.walk'));
+  await captureScreen('feed-card-ride');
+
+  const { items } = await account.api.get('/feed', { params: { limit: 100 } });
+  for (const [name, isExample] of [
+    ['post', item => item.post?.photos.length > 1],
+    ['event', item => item.post?.event],
+    ['result', item => item.result],
+    ['assessment', item => item.assessment],
+    ['award', item => item.award],
+    ['manual', item => item.session?.source === 'manual'],
   ]) {
-    await phone.getByRole('button', t('feed.shortcuts.Stable')).scrollIntoViewIfNeeded();
-    await scrollToCard(phone, text);
+    await phone.openLink(`feed/items/${items.find(isExample).id}`);
     await captureScreen(`feed-card-${name}`);
   }
 });

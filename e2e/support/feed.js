@@ -9,14 +9,14 @@ export const createComment = (account, item, text) =>
 
 export const getCards = phone => phone.page.getByRole('article');
 
-/** Scrolls the feed until it has rendered a card with `text`, and returns that card. */
-export async function scrollToCard(phone, text) {
-  const card = getCards(phone).filter({ hasText: text }).first();
-  while ((await card.count()) === 0) {
-    await getCards(phone)
-      .last()
-      .evaluate(element => element.scrollIntoView());
-  }
-  await card.evaluate(element => element.scrollIntoView());
-  return card;
+/** Runs in the page. Scrolls to the card with `text`, or else to the last rendered one. */
+function scrollTowardCard(text) {
+  const cards = [...document.querySelectorAll('[role=article]')];
+  const card = cards.find(({ textContent }) => textContent.includes(text));
+  (card ?? cards.at(-1))?.scrollIntoView();
+  return Boolean(card);
 }
+
+/** Scrolls the feed down until it has rendered a card with `text`. */
+export const scrollToCard = (phone, text) =>
+  phone.page.waitForFunction(scrollTowardCard, text, { polling: 200 });

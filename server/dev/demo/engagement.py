@@ -1,8 +1,7 @@
 from dataclasses import replace
 from datetime import timedelta
-from itertools import cycle
 from random import Random
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
@@ -38,7 +37,7 @@ COMMENTS = {
 async def seed_engagement(context: Context, community: Community) -> None:
     """Each rider reacts to some of the newest items by others that they may see."""
     random = Random(3)
-    comments = {kind: cycle(texts) for kind, texts in COMMENTS.items()}
+    unused_texts: dict[UUID, list[str]] = {}
     for rider in community.riders.values():
         items = await context.db_session.scalars(
             select(FeedItem)
@@ -51,8 +50,9 @@ async def seed_engagement(context: Context, community: Community) -> None:
             reaction_context = replace(context, now=item.published_at + delay)
             if random.random() < LIKE_PROBABILITY:
                 await set_like(reaction_context, user=rider, item_id=item.id, is_liked=True)
-            if random.random() < COMMENT_PROBABILITY:
-                body = CommentCreate(id=uuid4(), text=next(comments[item.kind]))
+            texts = unused_texts.setdefault(item.id, list(COMMENTS[item.kind]))
+            if texts and random.random() < COMMENT_PROBABILITY:
+                body = CommentCreate(id=uuid4(), text=texts.pop(random.randrange(len(texts))))
                 await create_comment(reaction_context, user=rider, item_id=item.id, body=body)
 
     for rider in community.riders.values():

@@ -27,7 +27,7 @@ class DemoPost:
 POSTS = [
     DemoPost(
         author_key="maja",
-        age_hours=5,
+        age_hours=22,
         text="Stjarnas första tur hela vägen runt sjön! Hon tvekade vid bron men gick över "
         "när Hrafna visade vägen. Tack för sällskapet, Elin.",
         photo_count=3,

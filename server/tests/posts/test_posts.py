@@ -2,9 +2,9 @@ from uuid import uuid4
 
 import pytest
 
-from hovtakt.events.models import Event, EventKind
 from tests.api_client import get_error
 from tests.factories.blocks import block_user
+from tests.factories.events import create_event
 from tests.factories.feed import (
     get_item,
     list_feed_ids,
@@ -13,7 +13,6 @@ from tests.factories.feed import (
     save_post,
 )
 from tests.factories.media import upload_photo
-from tests.factories.records import NOW, save_record
 from tests.factories.sessions import save_session
 
 
@@ -81,19 +80,10 @@ async def test_photo_of_another_rider_is_a_403(client, other_client):
     assert get_error(await put_post(client, photoIds=[photo["id"]])) == (403, "forbidden")
 
 
-async def test_post_links_an_event(db_session, client):
-    event = Event(
-        id=uuid4(),
-        kind=EventKind.TRAINING,
-        title="Töltkväll",
-        description="",
-        start_at=NOW,
-        location="Åsgården",
-        created_at=NOW,
-    )
-    await save_record(db_session, event)
+async def test_post_links_an_event(client):
+    event_path = await create_event(client, title="Töltkväll")
 
-    item = await save_post(client, eventId=str(event.id))
+    item = await save_post(client, eventId=event_path.removeprefix("/events/"))
 
     assert item["post"]["event"]["title"] == "Töltkväll"
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLikers } from '../../data/engagement/hooks';
+import { useUserRuntime } from '../../runtime/contexts';
 import { createThemedStyles } from '../../theme';
 import { AppText } from '../AppText';
 import { UserAvatar } from '../Avatar';
@@ -19,11 +20,13 @@ export function LikersLink({ item }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const { userId } = useUserRuntime();
   const likers = useLikers(item.id).data ?? [];
   if (likers.length === 0) {
     return null;
   }
-  const name = getRiderName(t, likers[0]);
+  const name =
+    item.isLiked || likers[0].id === userId ? t('people.you') : getRiderName(t, likers[0]);
   const count = Math.max(item.likeCount, likers.length) - 1;
   return (
     <Touchable

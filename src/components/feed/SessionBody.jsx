@@ -108,7 +108,7 @@ export function SessionBody({ session }) {
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   // The route reaches the card's edges.
   body: { gap: spacing.md, marginHorizontal: -spacing.lg },
-  route: { aspectRatio: 2 },
+  route: { aspectRatio: 1.8 },
   details: { gap: spacing.md, paddingHorizontal: spacing.lg },
   panel: { padding: spacing.lg, borderRadius: radii.md, backgroundColor: colors.accentTint },
   metric: { flexGrow: 1 },

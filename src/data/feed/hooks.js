@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUserRuntime } from '../../runtime/contexts';
 import { keepFirstPage, PERSISTED_QUERY_OPTIONS } from '../queryCache';
 import { useApiQuery, usePagedQuery } from '../queryHooks';
@@ -12,6 +13,7 @@ import { overlayFeed } from './sessionItems';
 /** The feed for `QueryList`, with unsent sessions. `refreshFeed` refetches only the first page. */
 export function useFeed() {
   const { queryClient } = useUserRuntime();
+  const isOnline = useIsOnline();
   const localState = useLocalState();
   const query = usePagedQuery({
     ...PERSISTED_QUERY_OPTIONS,
@@ -25,7 +27,9 @@ export function useFeed() {
   );
 
   function refreshFeed() {
-    queryClient.setQueryData(queryKeys.feedList, keepFirstPage);
+    if (isOnline) {
+      queryClient.setQueryData(queryKeys.feedList, keepFirstPage);
+    }
     return query.refetch();
   }
 

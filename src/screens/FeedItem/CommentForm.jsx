@@ -41,7 +41,7 @@ export function CommentForm({ itemId, inputRef, onSubmit }) {
   return (
     <>
       <FormError error={creation.error} />
-      <Row gap="sm" align="flex-start">
+      <Row gap="sm">
         <TextField
           ref={inputRef}
           label={t('feed.comments.write')}
