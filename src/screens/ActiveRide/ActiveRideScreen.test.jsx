@@ -52,7 +52,7 @@ test('reports weak GPS at an accuracy of 20 m', async () => {
 
   await simulateRiding({ durationS: 5, accuracyM: 20 });
 
-  expect(screen.getByText('Svag GPS')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Svag GPS')).toBeOnTheScreen();
 });
 
 test('warns after 30 s without a fix', async () => {
