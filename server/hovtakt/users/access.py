@@ -6,7 +6,9 @@ from hovtakt.blocks.models import Block
 from hovtakt.users.models import User
 
 
-def is_user_visible(user_id: SQLColumnExpression[UUID], viewer_id: UUID) -> ColumnElement[bool]:
+def is_user_visible(
+    user_id: SQLColumnExpression[UUID | None], viewer_id: UUID
+) -> ColumnElement[bool]:
     """True unless the user in column `user_id` is deleted, or a block separates the two."""
     hidden_user_ids = union_all(
         select(Block.blocked_id).where(Block.blocker_id == viewer_id).correlate(None),
