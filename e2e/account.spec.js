@@ -35,3 +35,11 @@ test('the name from Apple is suggested in the profile set-up', async ({ phone })
 
   await expect(phone.getByRole('textbox', 'Namn')).toHaveValue('Åsa Lind');
 });
+
+test('the privacy page opens before sign-in', async ({ phone }) => {
+  await phone.launch();
+
+  await phone.pressButton('Så hanterar vi dina uppgifter');
+
+  await expect(phone.getByRole('heading', 'Integritet')).toBeVisible();
+});

@@ -34,12 +34,12 @@ LINK_TEXTS = {
         disclaimer="If you did not ask for the link, you can ignore this e-mail.",
     ),
     (LinkPurpose.VERIFICATION, Language.SWEDISH): LinkText(
-        subject="Bekräfta din e-postadress i Hovtakt",
+        subject="Bekräfta din adress i Hovtakt",
         action="Bekräfta adressen",
         disclaimer="Har du inte skapat något konto? Då ska du inte öppna länken.",
     ),
     (LinkPurpose.VERIFICATION, Language.ENGLISH): LinkText(
-        subject="Confirm your e-mail address in Hovtakt",
+        subject="Confirm your address in Hovtakt",
         action="Confirm the address",
         disclaimer="If you did not create an account, do not open the link.",
     ),

@@ -16,7 +16,7 @@ SIGN_UP_BODY = {"email": "new@example.com", "password": "long enough", **ACCOUNT
     [
         ("signIn", "sv", "Logga in i Hovtakt"),
         ("signIn", "en", "Sign in to Hovtakt"),
-        ("verification", "en", "Confirm your e-mail address in Hovtakt"),
+        ("verification", "en", "Confirm your address in Hovtakt"),
         ("passwordReset", "sv", "Välj ett nytt lösenord i Hovtakt"),
         ("passwordReset", "en", "Choose a new password in Hovtakt"),
     ],
@@ -99,7 +99,7 @@ async def test_sign_up_sends_a_verification_link(anonymous_client, gateways):
     await anonymous_client.post("/auth/sign-up", json=SIGN_UP_BODY)
 
     assert [(mail.recipient, mail.subject) for mail in gateways.mailer.mails] == [
-        ("new@example.com", "Bekräfta din e-postadress i Hovtakt")
+        ("new@example.com", "Bekräfta din adress i Hovtakt")
     ]
 
 

@@ -2,6 +2,7 @@ import { AccountEmailScreen } from '../../screens/AccountEmail/AccountEmailScree
 import { EmailLinkScreen } from '../../screens/AccountLink/EmailLinkScreen';
 import { LinkSentScreen } from '../../screens/AccountLink/LinkSentScreen';
 import { AccountPasswordScreen } from '../../screens/AccountPassword/AccountPasswordScreen';
+import { PrivacyScreen } from '../../screens/Privacy/PrivacyScreen';
 import { ProfileSetupScreen } from '../../screens/ProfileSetup/ProfileSetupScreen';
 import { SettingsScreen } from '../../screens/Settings/SettingsScreen';
 import { EmailSignInScreen } from '../../screens/SignIn/EmailSignInScreen';
@@ -13,6 +14,7 @@ const emailLinkRoute = { name: 'EmailLink', component: EmailLinkScreen, path: 'e
 export const signedOutRoutes = [
   { name: 'SignIn', component: SignInScreen, isDark: true },
   { name: 'EmailSignIn', component: EmailSignInScreen, isDark: true },
+  { name: 'Privacy', component: PrivacyScreen, isDark: true },
   { ...linkSentRoute, isDark: true },
   { ...emailLinkRoute, isDark: true },
 ];
