@@ -1,4 +1,4 @@
-"""Production entry: `uvicorn --factory hovtakt.main:create_production_app`."""
+"""Builds the production application, which `python -m hovtakt` serves."""
 
 import jwt
 from fastapi import FastAPI

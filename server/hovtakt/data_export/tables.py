@@ -35,6 +35,10 @@ EXCLUDED_COLUMN_NAMES = {
     "refresh_token",
     # Another user's text.
     "reported_text",
+    # Copied from another rider's session, which may be hidden from the companion.
+    "session_source",
+    "session_started_at",
+    "session_duration_s",
     # Derived for search.
     "search_name",
     "search_region",
