@@ -72,6 +72,11 @@ test('gait calibration and diary filters', async ({ phone, captureScreen }) => {
   await captureScreen('diary-type-sheet');
   await phone.chooseOption(t('common.sessionTypes.ride'));
   await captureScreen('diary-filtered');
+  await Promise.all([
+    phone.page.waitForResponse(/q=tolt/),
+    phone.fillField(t('horses.filters.search'), 'tolt'),
+  ]);
+  await captureScreen('diary-search');
   await phone.fillField(t('horses.filters.search'), 'hoppning');
   await scrollToText(phone, t('horses.filters.emptyTitle'));
   await captureScreen('diary-no-matches');

@@ -1,8 +1,6 @@
 import pytest
 
-from hovtakt.challenges.models import ChallengeEntry
 from tests.factories.horses import create_horse
-from tests.factories.records import save_record
 from tests.factories.sessions import save_ride, save_session
 
 
@@ -81,10 +79,8 @@ async def test_confirmed_tag_adds_only_its_distance(
 ):
     companion_horse = await create_horse(db_session, owner=other_user)
     ride = await save_ride(client, horse, companionIds=[str(other_user.id)])
-    await save_record(
-        db_session,
-        ChallengeEntry(session_id=ride["id"], user_id=other_user.id, horse_id=companion_horse.id),
-    )
+    body = {"sessionId": ride["id"], "horseId": str(companion_horse.id)}
+    await other_client.post("/companion-tags/confirm", json=body)
 
     [day] = await list_days(other_client, companion_horse)
 

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { useUserRuntime } from '../../runtime/contexts';
 import { ApiError, isTransientError } from '../ApiError';
+import { findListedItem } from '../feed/cacheUpdates';
 import { useMe } from '../me/hooks';
 import { useLocalPhotoUris } from '../media/hooks';
 import { useApiQuery, usePagedQuery } from '../queryHooks';
@@ -32,11 +33,12 @@ export function useLocalState() {
 }
 
 function findPartialSession(queryClient, sessionId) {
-  const summary = queryClient
+  const diarySummary = queryClient
     .getQueriesData({ queryKey: queryKeys.sessionLists })
     .flatMap(([, diary]) => diary?.pages ?? [])
     .flatMap(page => page.items)
     .find(session => session.id === sessionId);
+  const summary = diarySummary ?? findListedItem(queryClient, sessionId)?.session;
   return summary && { ...summary, isPartial: true, companions: [], sections: [], programRuns: [] };
 }
 

@@ -36,8 +36,6 @@ const COVER_HEIGHTS = { regular: 244, compact: 214 };
 // The top bar and the cover's text together.
 const COLLAPSED_COVER_HEIGHT = 140;
 
-const renderSession = ({ item }) => <SessionRow session={item} isRiderShown />;
-
 function HorseProfile({ horse, tab, onTabChange }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -102,7 +100,9 @@ function HorseProfile({ horse, tab, onTabChange }) {
             ) : null}
           </>
         }
-        renderItem={renderSession}
+        renderItem={({ item }) => (
+          <SessionRow session={item} isRiderShown isNoteShown={Boolean(filters.q)} />
+        )}
         skeleton={<SessionRowsSkeleton />}
         emptyState={
           isFiltered ? (
