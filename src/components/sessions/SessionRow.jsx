@@ -36,7 +36,11 @@ function Thumbnail({ session }) {
  * A diary entry that opens its session. With `isRiderShown`, for a horse's diary, it names the
  * rider instead of the horse.
  */
-export const SessionRow = memo(function SessionRowView({ session, isRiderShown = false }) {
+export const SessionRow = memo(function SessionRowView({
+  session,
+  isRiderShown = false,
+  isNoteShown = false,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -83,6 +87,11 @@ export const SessionRow = memo(function SessionRowView({ session, isRiderShown =
             unit={t('common.units.min')}
           />
         </Row>
+        {isNoteShown && session.notes ? (
+          <AppText variant="secondary" numberOfLines={3}>
+            {session.notes}
+          </AppText>
+        ) : null}
         <SyncMark status={session.syncStatus} />
       </Column>
     </Card>
