@@ -32,7 +32,7 @@ test(
     await riderPhone.getByRole('checkbox', companionName).click();
     await riderPhone.pressButton('Klar');
     await riderPhone.pressButton('Spara');
-    await expect(phone.getByText('Ylva Strand taggade dig på en ritt i dag, 7,2 km')).toBeVisible();
+    await expect(phone.getByText('Ylva Strand taggade dig på en ritt, 7,2 km')).toBeVisible();
     await expect(getTotal(phone)).toHaveAccessibleName('0,0 km tillsammans');
     await phone.pressButton('Blesi');
 

@@ -5,6 +5,8 @@ import pytest
 from tests.api_client import get_error, list_item_values
 from tests.factories.blocks import block_user
 from tests.factories.sessions import build_program_run, build_section, save_ride, save_session
+from tests.factories.treat_caches import create_cache, post_find
+from tests.factories.follows import follow_user
 
 
 async def get_awards(client, user):
@@ -70,6 +72,23 @@ async def test_deleting_a_session_revokes_only_what_depended_on_it(client, user,
     await client.delete(f"/sessions/{mistyped_session['id']}")
 
     assert await list_kinds(client, user) == ["sessions_1"]
+
+
+async def test_found_treat_cache_earns_an_award(client, other_client, user, other_user, db_session):
+    await follow_user(db_session, follower=user, user=other_user)
+
+    await post_find(client, await create_cache(other_client))
+
+    assert await list_kinds(client, user) == ["found_caches_1"]
+
+
+async def test_deleting_a_session_keeps_the_award_of_a_removed_cache(client, user, session):
+    cache = await create_cache(client)
+    (await client.delete(f"/caches/{cache['id']}")).raise_for_status()
+
+    await client.delete(f"/sessions/{session['id']}")
+
+    assert await list_kinds(client, user) == ["hidden_caches_1"]
 
 
 async def test_locked_milestone_has_progress(client, user, session):

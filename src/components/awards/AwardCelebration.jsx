@@ -31,6 +31,7 @@ function CelebrationCard({ awards, onFinish }) {
   const [award, ...otherAwards] = awards;
   const overline = t('awards.celebration.title', { count: awards.length });
   const title = formatAwardTitle(t, award);
+  const otherTitles = otherAwards.map(other => formatAwardTitle(t, other)).join(', ');
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${overline}: ${title}`);
@@ -62,7 +63,7 @@ function CelebrationCard({ awards, onFinish }) {
               </AppText>
               <AppText variant="secondary" color="onFillSecondary" numberOfLines={2}>
                 {otherAwards.length > 0
-                  ? otherAwards.map(other => formatAwardTitle(t, other)).join(', ')
+                  ? t('awards.celebration.others', { titles: otherTitles })
                   : formatAwardDescription(t, award)}
               </AppText>
             </Column>

@@ -1,4 +1,3 @@
-import horseIcon from '@iconify-icons/mdi/horse-variant';
 import plusIcon from '@iconify-icons/mdi/plus';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirmTag, useDeclineTag, useRefreshChallenges } from '../../data/challenges/hooks';
 import { useHorses } from '../../data/horses/hooks';
 import { getDistinctHorseName } from '../../data/horses/horseNames';
+import { capitalizeText } from '../../i18n/createFormatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { AppText } from '../AppText';
 import { UserAvatar } from '../Avatar';
@@ -61,18 +61,20 @@ export function TagCard({
           <AppText variant="bodyStrong">
             {t('challenges.tags.prompt', {
               name: rider.displayName,
-              date: formatRelativeDate(localDate),
               distance,
             })}
           </AppText>
-          <AppText variant="secondary">{t('challenges.tags.chooseHorse')}</AppText>
+          <AppText variant="secondary">
+            {t('challenges.tags.chooseHorse', {
+              date: capitalizeText(formatRelativeDate(localDate)),
+            })}
+          </AppText>
         </Column>
       </Row>
       <ChipRow isWrapping>
         {horses?.map(horse => (
           <ChoiceChip
             key={horse.id}
-            icon={horseIcon}
             label={getDistinctHorseName(horse, horses)}
             isDisabled={isBusy}
             onPress={() => confirmTag.mutate({ challengeId, sessionId, horseId: horse.id })}

@@ -1,9 +1,9 @@
 import calendarStarIcon from '@iconify-icons/mdi/calendar-star';
-import horseIcon from '@iconify-icons/mdi/horse-variant';
+import riderIcon from '@iconify-icons/mdi/horse-human';
 import trophyIcon from '@iconify-icons/mdi/trophy-outline';
 
 export const EVENT_ICONS = {
-  training: horseIcon,
+  training: riderIcon,
   competition: trophyIcon,
   other: calendarStarIcon,
 };

@@ -1,4 +1,5 @@
 import { useUserRuntime } from '../../runtime/contexts';
+import { useListedItemOptions } from '../events/useListedItemOptions';
 import { PERSISTED_QUERY_OPTIONS } from '../queryCache';
 import { useApiMutation, useApiQuery, usePagedQuery } from '../queryHooks';
 import { queryKeys } from '../queryKeys';
@@ -29,6 +30,7 @@ export function useChallenges(scope) {
 
 export function useChallenge(challengeId) {
   return useApiQuery({
+    ...useListedItemOptions(queryKeys.challenges, challengeId),
     queryKey: queryKeys.challenge(challengeId),
     request: api => getChallenge(api, challengeId),
     enabled: Boolean(challengeId),

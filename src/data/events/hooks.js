@@ -10,6 +10,7 @@ import {
   listParticipants,
   saveEvent,
 } from './endpoints';
+import { useListedItemOptions } from './useListedItemOptions';
 
 // Posts show the event that they link.
 const EDIT_KEYS = [queryKeys.events, queryKeys.feed];
@@ -25,6 +26,7 @@ export function useEvents(scope) {
 
 export function useEvent(eventId) {
   return useApiQuery({
+    ...useListedItemOptions(queryKeys.events, eventId),
     queryKey: queryKeys.event(eventId),
     request: api => getEvent(api, eventId),
     enabled: Boolean(eventId),

@@ -4,8 +4,8 @@ import deleteIcon from '@iconify-icons/mdi/trash-can-outline';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { MenuButton } from '../../components/events/MenuButton';
 import { useConfirmation } from '../../components/overlays/ConfirmationDialog';
+import { MenuButton } from '../../components/overlays/MenuButton';
 import { useToast } from '../../components/overlays/Toast';
 import { useDeleteChallenge, useLeaveChallenge } from '../../data/challenges/hooks';
 

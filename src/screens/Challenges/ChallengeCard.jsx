@@ -15,7 +15,8 @@ export function ChallengeCard({ challenge }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const { formatKilometres } = useFormatters();
+  const { formatKilometres, formatShortDate } = useFormatters();
+  const hasStarted = challenge.startDate <= today;
 
   const handleOpen = () => navigation.push('ChallengeDetail', { challengeId: challenge.id });
 
@@ -23,8 +24,12 @@ export function ChallengeCard({ challenge }) {
     return (
       <ChallengeHero
         challenge={challenge}
-        value={formatKilometres(challenge.ownDistanceM)}
-        unit={t('challenges.ownUnit')}
+        value={
+          hasStarted
+            ? formatKilometres(challenge.ownDistanceM)
+            : formatShortDate(challenge.startDate)
+        }
+        unit={t(hasStarted ? 'challenges.ownUnit' : 'challenges.startUnit')}
         onPress={handleOpen}
       />
     );

@@ -3,8 +3,8 @@ import editIcon from '@iconify-icons/mdi/pencil-outline';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { MenuButton } from '../../components/events/MenuButton';
 import { useConfirmation } from '../../components/overlays/ConfirmationDialog';
+import { MenuButton } from '../../components/overlays/MenuButton';
 import { useToast } from '../../components/overlays/Toast';
 import { useCancelEvent } from '../../data/events/hooks';
 
