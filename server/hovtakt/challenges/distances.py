@@ -15,32 +15,35 @@ from hovtakt.users.access import is_user_visible
 
 _SECOND = timedelta(seconds=1)
 
-OtherSession = aliased(TrainingSession, name="other_session")
+_OwnSession = aliased(TrainingSession, name="own_session")
 
-# True if `TrainingSession` and `OtherSession` are GPS rides that overlap in time.
-ARE_RIDES_OVERLAPPING = and_(
-    TrainingSession.source == SessionSource.GPS,
-    OtherSession.source == SessionSource.GPS,
-    OtherSession.started_at < TrainingSession.started_at + TrainingSession.duration_s * _SECOND,
-    TrainingSession.started_at < OtherSession.started_at + OtherSession.duration_s * _SECOND,
-    # Implied by the line above. It bounds the index scan.
-    OtherSession.started_at > TrainingSession.started_at - MAX_DURATION_S * _SECOND,
-)
+Ride = type[TrainingSession] | type[ChallengeEntry]
 
 
-def has_own_overlapping_ride(user_id: SQLColumnExpression[UUID] | UUID) -> ColumnElement[bool]:
-    """True if `user_id` recorded the same ride as `TrainingSession` on their own phone."""
-    return (
-        exists()
-        .where(OtherSession.rider_id == user_id, ARE_RIDES_OVERLAPPING)
-        .correlate_except(OtherSession)
+def are_rides_overlapping(ride: Ride, other: Ride) -> ColumnElement[bool]:
+    """True if both were recorded with GPS and overlap in time."""
+    return and_(
+        ride.source == SessionSource.GPS,
+        other.source == SessionSource.GPS,
+        other.started_at < ride.started_at + ride.duration_s * _SECOND,
+        ride.started_at < other.started_at + other.duration_s * _SECOND,
+        # Implied by the line above. It bounds an index scan of `other`.
+        other.started_at > ride.started_at - MAX_DURATION_S * _SECOND,
     )
 
 
-_IS_COUNTED_ENTRY = and_(
-    ChallengeEntry.session_id == TrainingSession.id,
-    ~has_own_overlapping_ride(ChallengeEntry.user_id),
-)
+def has_own_overlapping_ride(
+    user_id: SQLColumnExpression[UUID] | UUID, ride: Ride
+) -> ColumnElement[bool]:
+    """True if `user_id` recorded `ride` on their own phone too."""
+    return (
+        exists()
+        .where(_OwnSession.rider_id == user_id, are_rides_overlapping(ride, _OwnSession))
+        .correlate_except(_OwnSession)
+    )
+
+
+_IS_COUNTED_ENTRY = ~has_own_overlapping_ride(ChallengeEntry.user_id, ChallengeEntry)
 
 
 def sum_rider_distance(
@@ -49,12 +52,17 @@ def sum_rider_distance(
     end_date: SQLColumnExpression[date],
 ) -> ColumnElement[int]:
     """Sum the metres of a rider's own sessions and confirmed tags between two dates, inclusive."""
-    total = select(func.coalesce(func.sum(TrainingSession.distance_m), 0)).where(
-        TrainingSession.local_date.between(start_date, end_date)
-    )
-    own_total = total.where(TrainingSession.rider_id == user_id)
-    tagged_total = total.where(ChallengeEntry.user_id == user_id, _IS_COUNTED_ENTRY)
-    return own_total.scalar_subquery() + tagged_total.scalar_subquery()
+
+    def sum_distance(ride: Ride, *conditions: ColumnElement[bool]) -> ColumnElement[int]:
+        return (
+            select(func.coalesce(func.sum(ride.distance_m), 0))
+            .where(ride.local_date.between(start_date, end_date), *conditions)
+            .scalar_subquery()
+        )
+
+    own_distance = sum_distance(TrainingSession, TrainingSession.rider_id == user_id)
+    is_own_entry = ChallengeEntry.user_id == user_id
+    return own_distance + sum_distance(ChallengeEntry, is_own_entry, _IS_COUNTED_ENTRY)
 
 
 def select_companion_rides(*, viewer_id: UUID, horse_id: UUID) -> Select[UUID, date, int]:
@@ -66,6 +74,7 @@ def select_companion_rides(*, viewer_id: UUID, horse_id: UUID) -> Select[UUID, d
         select(TrainingSession.id, TrainingSession.local_date, TrainingSession.distance_m)
         .distinct()
         .where(
+            ChallengeEntry.session_id == TrainingSession.id,
             ChallengeEntry.horse_id == horse_id,
             _IS_COUNTED_ENTRY,
             TrainingSession.horse_id.is_distinct_from(horse_id),

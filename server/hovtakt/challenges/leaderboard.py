@@ -52,40 +52,48 @@ async def get_leaderboard(context: Context, *, user: User, challenge_id: UUID) -
             club_ids_by_rider[rider_id] = club_id
             club_distances[club_id] += distance_m
 
-    riders = rank_distances(rider_distances, own_id=user.id)
-    clubs = rank_distances(club_distances.most_common(), own_id=club_ids_by_rider.get(user.id))
-    return Leaderboard(
+    return await _serialize_leaderboard(
+        context,
         total_distance_m=total_distance_m,
-        riders=await _serialize_riders(context, riders, club_ids_by_rider),
-        clubs=await _serialize_clubs(context, clubs, Counter(club_ids_by_rider.values())),
+        rider_standings=rank_distances(rider_distances, own_id=user.id),
+        club_standings=rank_distances(
+            club_distances.most_common(), own_id=club_ids_by_rider.get(user.id)
+        ),
+        club_ids_by_rider=club_ids_by_rider,
     )
 
 
-async def _serialize_riders(
-    context: Context, standings: list[Standing], club_ids_by_rider: dict[UUID, UUID]
-) -> list[RiderStanding]:
-    riders = await _load_riders(context, [standing.id for standing in standings])
-    club_ids = [club_ids_by_rider[rider_id] for rider_id in riders if rider_id in club_ids_by_rider]
-    clubs = await _load_clubs(context, club_ids)
+async def _serialize_leaderboard(
+    context: Context,
+    *,
+    total_distance_m: int,
+    rider_standings: list[Standing],
+    club_standings: list[Standing],
+    club_ids_by_rider: dict[UUID, UUID],
+) -> Leaderboard:
+    riders = await _load_riders(context, [standing.id for standing in rider_standings])
+    club_ids = {club_ids_by_rider[rider_id] for rider_id in riders if rider_id in club_ids_by_rider}
+    clubs = await _load_clubs(context, club_ids | {standing.id for standing in club_standings})
     for rider in riders.values():
         club_id = club_ids_by_rider.get(rider.id)
         rider.stable = clubs[club_id] if club_id else None
-    return [
-        RiderStanding(rank=rank, distance_m=distance_m, rider=riders[rider_id])
-        for rider_id, rank, distance_m in standings
-    ]
-
-
-async def _serialize_clubs(
-    context: Context, standings: list[Standing], rider_counts: Counter[UUID]
-) -> list[ClubStanding]:
-    clubs = await _load_clubs(context, [standing.id for standing in standings])
-    return [
-        ClubStanding(
-            rank=rank, distance_m=distance_m, club=clubs[club_id], rider_count=rider_counts[club_id]
-        )
-        for club_id, rank, distance_m in standings
-    ]
+    rider_counts = Counter(club_ids_by_rider.values())
+    return Leaderboard(
+        total_distance_m=total_distance_m,
+        riders=[
+            RiderStanding(rank=rank, distance_m=distance_m, rider=riders[rider_id])
+            for rider_id, rank, distance_m in rider_standings
+        ],
+        clubs=[
+            ClubStanding(
+                rank=rank,
+                distance_m=distance_m,
+                club=clubs[club_id],
+                rider_count=rider_counts[club_id],
+            )
+            for club_id, rank, distance_m in club_standings
+        ],
+    )
 
 
 async def _load_riders(context: Context, rider_ids: list[UUID]) -> dict[UUID, UserSummary]:
@@ -93,6 +101,6 @@ async def _load_riders(context: Context, rider_ids: list[UUID]) -> dict[UUID, Us
     return {rider.id: serialize_user_summary(context, rider) for rider in riders}
 
 
-async def _load_clubs(context: Context, club_ids: list[UUID]) -> dict[UUID, StableSummary]:
+async def _load_clubs(context: Context, club_ids: set[UUID]) -> dict[UUID, StableSummary]:
     stables = await queries.list_stables(context.db_session, stable_ids=club_ids)
     return {stable.id: serialize_stable_summary(stable) for stable in stables}

@@ -5,6 +5,7 @@ from sqlalchemy import CheckConstraint, Column, ForeignKey, ForeignKeyConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from hovtakt.database import Base
+from hovtakt.sessions.models import SessionSource
 from hovtakt.stables.models import Stable
 
 challenge_clubs = Table(
@@ -66,10 +67,29 @@ class ChallengeEntry(Base):
             ["session_companions.session_id", "session_companions.user_id"],
             ondelete="CASCADE",
         ),
+        Index(
+            None,
+            "user_id",
+            "local_date",
+            postgresql_include=[
+                "distance_m",
+                "session_source",
+                "session_started_at",
+                "session_duration_s",
+            ],
+        ),
     )
 
     session_id: Mapped[UUID] = mapped_column(primary_key=True)
-    user_id: Mapped[UUID] = mapped_column(primary_key=True, index=True)
+    user_id: Mapped[UUID] = mapped_column(primary_key=True)
     horse_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("horses.id", ondelete="SET NULL"), index=True
     )
+
+    # Copies of measurements, which never change. They save a leaderboard one lookup per entry.
+    local_date: Mapped[date]
+    distance_m: Mapped[int]
+    # The companion must not receive these. The data export excludes them by column name.
+    source: Mapped[SessionSource] = mapped_column("session_source")
+    started_at: Mapped[datetime] = mapped_column("session_started_at")
+    duration_s: Mapped[int] = mapped_column("session_duration_s")

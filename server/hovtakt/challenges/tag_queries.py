@@ -2,15 +2,11 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Select, delete, exists, select
+from sqlalchemy import Select, delete, exists, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hovtakt.challenges.distances import (
-    ARE_RIDES_OVERLAPPING,
-    OtherSession,
-    has_own_overlapping_ride,
-)
+from hovtakt.challenges.distances import are_rides_overlapping, has_own_overlapping_ride
 from hovtakt.challenges.models import ChallengeEntry
 from hovtakt.challenges.queries import DATE_CURSOR
 from hovtakt.notifications.models import Notification
@@ -30,18 +26,13 @@ TAG_KEYSET = Keyset(
 
 def select_pending_tags(user_id: UUID) -> Select[UUID, User, date, int]:
     """Select the unanswered tags whose kilometres the user has not already counted."""
-    # Several riders in a group may each record the ride and tag the same companion.
-    is_ride_confirmed = (
-        exists()
-        .where(
-            ChallengeEntry.user_id == user_id,
-            ChallengeEntry.session_id == OtherSession.id,
-            ARE_RIDES_OVERLAPPING,
-        )
-        .correlate(TrainingSession)
-    )
     is_confirmed = exists().where(
-        ChallengeEntry.user_id == user_id, ChallengeEntry.session_id == SessionCompanion.session_id
+        ChallengeEntry.user_id == user_id,
+        or_(
+            ChallengeEntry.session_id == TrainingSession.id,
+            # Several riders in a group may each record the ride and tag the same companion.
+            are_rides_overlapping(TrainingSession, ChallengeEntry),
+        ),
     )
     return (
         select(TrainingSession.id, User, TrainingSession.local_date, TrainingSession.distance_m)
@@ -52,16 +43,17 @@ def select_pending_tags(user_id: UUID) -> Select[UUID, User, date, int]:
             TrainingSession.distance_m > 0,
             is_user_visible(TrainingSession.rider_id, user_id),
             ~is_confirmed,
-            ~is_ride_confirmed,
-            ~has_own_overlapping_ride(user_id),
+            ~has_own_overlapping_ride(user_id, TrainingSession),
         )
         .options(*USER_SUMMARY_OPTIONS)
     )
 
 
-async def is_tagged(db_session: AsyncSession, *, session_id: UUID, user_id: UUID) -> bool:
-    statement = (
-        select(TrainingSession.id)
+async def find_tagged_session(
+    db_session: AsyncSession, *, session_id: UUID, user_id: UUID
+) -> TrainingSession | None:
+    return await db_session.scalar(
+        select(TrainingSession)
         .join(TrainingSession.companions)
         .where(
             TrainingSession.id == session_id,
@@ -69,15 +61,23 @@ async def is_tagged(db_session: AsyncSession, *, session_id: UUID, user_id: UUID
             is_user_visible(TrainingSession.rider_id, user_id),
         )
     )
-    return await db_session.scalar(statement) is not None
 
 
 async def upsert_entry(
-    db_session: AsyncSession, *, session_id: UUID, user_id: UUID, horse_id: UUID
+    db_session: AsyncSession, *, training_session: TrainingSession, user_id: UUID, horse_id: UUID
 ) -> None:
     await db_session.execute(
         insert(ChallengeEntry)
-        .values(session_id=session_id, user_id=user_id, horse_id=horse_id)
+        .values(
+            session_id=training_session.id,
+            user_id=user_id,
+            horse_id=horse_id,
+            local_date=training_session.local_date,
+            distance_m=training_session.distance_m,
+            source=training_session.source,
+            started_at=training_session.started_at,
+            duration_s=training_session.duration_s,
+        )
         .on_conflict_do_update(
             index_elements=[ChallengeEntry.session_id, ChallengeEntry.user_id],
             set_={"horse_id": horse_id},

@@ -39,15 +39,19 @@ async def list_pending_tags(context: Context, *, user: User, page: PageRequest) 
 async def confirm_tag(context: Context, *, user: User, body: EntryInput) -> None:
     """A repeat only replaces the horse."""
     await lock_id(context.db_session, body.session_id)
-    if not await tag_queries.is_tagged(
+    training_session = await tag_queries.find_tagged_session(
         context.db_session, session_id=body.session_id, user_id=user.id
-    ):
+    )
+    if training_session is None:
         raise NotFoundError("tag on session", body.session_id)
     await require_permission(
         context, user=user, horse_id=body.horse_id, permission=HorsePermission.LOG_SESSION
     )
     await tag_queries.upsert_entry(
-        context.db_session, session_id=body.session_id, user_id=user.id, horse_id=body.horse_id
+        context.db_session,
+        training_session=training_session,
+        user_id=user.id,
+        horse_id=body.horse_id,
     )
 
 

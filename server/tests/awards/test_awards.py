@@ -4,9 +4,9 @@ import pytest
 
 from tests.api_client import get_error, list_item_values
 from tests.factories.blocks import block_user
+from tests.factories.follows import follow_user
 from tests.factories.sessions import build_program_run, build_section, save_ride, save_session
 from tests.factories.treat_caches import create_cache, post_find
-from tests.factories.follows import follow_user
 
 
 async def get_awards(client, user):

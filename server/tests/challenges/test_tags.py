@@ -1,6 +1,8 @@
 """`other_user` rides and tags `user`, who is the only participant of the challenge."""
 
 from asyncio import gather
+from io import BytesIO
+from zipfile import ZipFile
 
 import pytest
 
@@ -52,6 +54,14 @@ async def test_confirmation_does_not_reveal_a_private_session(client, ride, hors
     await confirm_tag(client, ride, horse)
 
     assert get_error(await client.get(f"/sessions/{ride['id']}")) == (404, "not_found")
+
+
+async def test_export_does_not_reveal_a_private_sessions_start(client, ride, horse):
+    await confirm_tag(client, ride, horse)
+
+    archive = ZipFile(BytesIO((await client.get("/me/export")).content))
+
+    assert [name for name in archive.namelist() if b"09:00:00" in archive.read(name)] == []
 
 
 async def test_pending_kilometres_do_not_count(client, path, ride):

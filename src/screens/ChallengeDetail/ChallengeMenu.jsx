@@ -37,9 +37,6 @@ export function ChallengeMenu({ challenge: { id, title, isJoined, isOrganizer } 
     },
   });
 
-  if (!isJoined && !isOrganizer) {
-    return null;
-  }
   const actions = [
     isOrganizer && {
       label: t('common.edit'),

@@ -1223,6 +1223,22 @@ def upgrade() -> None:
         sa.Column("session_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("horse_id", sa.Uuid(), nullable=True),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("distance_m", sa.Integer(), nullable=False),
+        sa.Column(
+            "session_source",
+            sa.Enum(
+                "gps",
+                "manual",
+                name="sessionsource",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("session_started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("session_duration_s", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["horse_id"],
             ["horses.id"],
@@ -1241,7 +1257,16 @@ def upgrade() -> None:
         op.f("ix_challenge_entries_horse_id"), "challenge_entries", ["horse_id"], unique=False
     )
     op.create_index(
-        op.f("ix_challenge_entries_user_id"), "challenge_entries", ["user_id"], unique=False
+        op.f("ix_challenge_entries_user_id_local_date"),
+        "challenge_entries",
+        ["user_id", "local_date"],
+        unique=False,
+        postgresql_include=[
+            "distance_m",
+            "session_source",
+            "session_started_at",
+            "session_duration_s",
+        ],
     )
     op.create_table(
         "comments",
