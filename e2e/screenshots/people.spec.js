@@ -28,6 +28,8 @@ test('own profile', async ({ phone, captureScreen }) => {
   await phone.chooseOption(t('people.kinds.horses'));
   await phone.page.getByRole('button', { name: /^Freyja/ }).click();
   await captureScreen('people-horse-follow');
+  await phone.pressButton(t('people.followers.count', { count: 1 }));
+  await captureScreen('people-horse-followers');
 });
 
 test('another rider', async ({ phone, captureScreen }) => {
@@ -54,6 +56,9 @@ test('search and stables', async ({ phone, captureScreen }) => {
   await phone.launch(await signInToDemoAccount('elin'));
   await phone.openLink('stables');
   await captureScreen('people-stable-own');
+  await phone.pressButton(t('people.stables.leave.action'));
+  await captureScreen('people-stable-leave');
+  await phone.pressButton(t('common.cancel'));
 
   await phone.openLink('search');
   await captureScreen('people-search-riders');

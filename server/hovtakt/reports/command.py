@@ -9,6 +9,7 @@ from hovtakt.reports.models import Report
 
 _ACTIONS = [
     ("remove", moderation.remove_content, "delete the content, or reset the user's name and photo"),
+    ("delete-author", moderation.delete_author, "delete the content and its author's account"),
     ("dismiss", moderation.dismiss_report, "close the report and keep the content"),
 ]
 

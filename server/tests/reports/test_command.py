@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from hovtakt.reports.command import parse_arguments, run_command
-from tests.factories.feed import list_comment_values, save_comment
+from tests.factories.feed import list_comment_values, save_comment, save_result
 from tests.factories.media import upload_photo
 from tests.factories.reports import list_report_values, post_report
 from tests.factories.sessions import save_session
@@ -85,6 +85,19 @@ async def test_remove_closes_every_report_of_the_target(
     await resolve_first_report(resources, db_session, "remove")
 
     assert await list_report_values(db_session) == []
+
+
+async def test_delete_author_deletes_the_account(resources, db_session, client, reported_session):
+    await resolve_first_report(resources, db_session, "delete-author")
+
+    assert (await client.get("/me")).status_code == 401
+
+
+async def test_delete_author_refuses_a_result(resources, db_session, client, other_client, horse):
+    await post_report(other_client, "item", (await save_result(client, horse))["id"])
+
+    with pytest.raises(SystemExit, match="has no author"):
+        await resolve_first_report(resources, db_session, "delete-author")
 
 
 async def test_dismiss_closes_the_report_and_keeps_the_content(

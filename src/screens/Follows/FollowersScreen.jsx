@@ -1,4 +1,5 @@
 import followersIcon from '@iconify-icons/mdi/account-heart-outline';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -30,6 +31,11 @@ const renderRemoveButton = rider => <RemoveButton rider={rider} />;
 
 function Followers({ query, name, canRemove }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const searchAction = {
+    label: t('people.search.riders.field'),
+    onPress: () => navigation.push('Search'),
+  };
   return (
     <Screen
       layout="fill"
@@ -43,6 +49,7 @@ function Followers({ query, name, canRemove }) {
             icon={followersIcon}
             title={t('people.followers.emptyTitle')}
             message={t(`people.followers.${canRemove ? 'ownEmptyMessage' : 'otherEmptyMessage'}`)}
+            action={canRemove ? searchAction : null}
           />
         }
       />
