@@ -71,6 +71,8 @@ export function QueryList({
       }
       ListFooterComponent={<NextPageStatus query={query} />}
       onEndReached={handleEndReached}
+      // Android's default detaches a scrolled-out header, and a text field in it loses the focus.
+      removeClippedSubviews={false}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

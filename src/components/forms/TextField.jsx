@@ -17,6 +17,8 @@ export function TextField({
   trailing,
   style,
   inputStyle,
+  value,
+  onChangeText,
   onFocus,
   onBlur,
   ...props
@@ -24,6 +26,19 @@ export function TextField({
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+
+  // In a sheet, `value` arrives one commit after the keystroke, and TextInput would undo the typing.
+  const [text, setText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setText(value);
+  }
+
+  function handleTextChange(nextText) {
+    setText(nextText);
+    onChangeText(nextText);
+  }
 
   function handleFocus(event) {
     setIsFocused(true);
@@ -44,6 +59,8 @@ export function TextField({
           placeholderTextColor={colors.secondaryText}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={2}
+          value={text}
+          onChangeText={handleTextChange}
           onFocus={handleFocus}
           onBlur={handleBlur}
           style={[styles.input, props.multiline && styles.multilineInput, inputStyle]}

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Keyboard, Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -10,17 +10,19 @@ export function Backdrop({ onDismiss }) {
   const { colors } = useTheme();
   const progress = useEntranceProgress();
   const fade = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  // The latest subscriber gets Back, so a sheet below a dialog must not subscribe again.
+  const handleBackPress = useEffectEvent(() => onDismiss());
 
   useEffect(() => {
     Keyboard.dismiss();
   }, []);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
+      handleBackPress();
       return true;
     });
     return () => subscription.remove();
-  }, [onDismiss]);
+  }, []);
 
   return (
     <Animated.View

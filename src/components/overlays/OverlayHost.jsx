@@ -18,7 +18,12 @@ export function OverlayHost({ children }) {
         {children}
       </View>
       {layers.map(({ id, element }, index) => (
-        <View key={id} aria-hidden={index < layers.length - 1} style={StyleSheet.absoluteFill}>
+        <View
+          key={id}
+          collapsable={false}
+          aria-hidden={index < layers.length - 1}
+          style={StyleSheet.absoluteFill}
+        >
           {element}
         </View>
       ))}
