@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../hooks/useClockValue';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { dayjs } from '../../i18n/dates';
-import { createThemedStyles, useTheme } from '../../theme';
+import { createThemedStyles } from '../../theme';
 import { HORSE_PALETTES } from '../../theme/landscapePalettes';
 import { selectById } from '../../theme/selectById';
 import { AppText } from '../AppText';

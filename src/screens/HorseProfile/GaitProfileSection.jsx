@@ -89,6 +89,7 @@ function GaitProfileCard({
   profile: { correctedRideCount, intermediateGait, speedRanges },
 }) {
   const { t } = useTranslation();
+  const canReset = correctedRideCount > 0 && hasPermission(horse, 'edit');
   const textValues = { count: correctedRideCount, horse: getShortHorseName(horse.name) };
   return (
     <Card>
@@ -100,9 +101,7 @@ function GaitProfileCard({
         <SpeedRangeRow key={gait} gait={gait} speedRanges={speedRanges} />
       ))}
       <AppText variant="secondary">{t(`progress.calibration.guess.${intermediateGait}`)}</AppText>
-      {correctedRideCount > 0 && hasPermission(horse, 'edit') ? (
-        <ResetButton horse={horse} />
-      ) : null}
+      {canReset ? <ResetButton horse={horse} /> : null}
     </Card>
   );
 }

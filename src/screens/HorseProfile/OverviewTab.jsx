@@ -118,7 +118,7 @@ export function OverviewTab({ horse }) {
       <WeeklyStatistics horse={horse} />
       <TodayPlanSection horse={horse} />
       <LatestSessions horse={horse} />
-      {hasPermission(horse, 'log_session') ? <GaitProfileSection horse={horse} /> : null}
+      {horse.role ? <GaitProfileSection horse={horse} /> : null}
       <Members horse={horse} />
       {horse.role ? <HorseFollowBar horse={horse} /> : null}
     </>

@@ -42,10 +42,11 @@ function DayCell({ date, kind, isToday }) {
 function DayGrid({ period, today, classifyDay }) {
   const styles = useStyles();
   const { formatAxisLabel } = usePeriodLabels();
+  const weekdays = splitPeriod(getPeriod('week', today), 'day');
   return (
     <Column gap="xs">
       <Row aria-hidden gap="xs">
-        {splitPeriod(getPeriod('week', today), 'day').map(day => (
+        {weekdays.map(day => (
           <AppText key={day.firstDate} variant="caption" align="center" style={styles.cell}>
             {formatAxisLabel(day)}
           </AppText>
@@ -100,11 +101,12 @@ export function CalendarCard({ progress, period, today }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const classifyDay = createDayClassifier(progress, today);
+  const months = splitPeriod(period, 'month');
   return (
     <ChartCard title={t('progress.calendar.title')}>
       {period.unit === 'year' ? (
         <Row isWrapping align="flex-start" justify="space-between" style={styles.months}>
-          {splitPeriod(period, 'month').map(month => (
+          {months.map(month => (
             <MonthThumbnail key={month.firstDate} period={month} classifyDay={classifyDay} />
           ))}
         </Row>

@@ -84,7 +84,7 @@ export function ProgressTab({ horse }) {
     <>
       <PeriodPicker
         period={period}
-        minDate={query.data && (query.data.firstSessionDate ?? today)}
+        minDate={query.data?.firstSessionDate === null ? today : query.data?.firstSessionDate}
         maxDate={today}
         onChange={setPeriod}
       />

@@ -13,6 +13,7 @@ export function CardHeader({ session }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatWithPattern } = useFormatters();
+  const date = formatWithPattern(session.localDate, 'D MMMM YYYY');
   return (
     <Row gap="md" style={styles.header}>
       <View style={styles.logo}>
@@ -22,7 +23,7 @@ export function CardHeader({ session }) {
         {t('common.appName')}
       </CardText>
       <CardText size="label" color="onFill">
-        {formatWithPattern(session.localDate, 'D MMMM YYYY')}
+        {date}
       </CardText>
     </Row>
   );
