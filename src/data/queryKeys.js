@@ -39,7 +39,6 @@ export const queryKeys = {
   weeklyStatistics: (horseId, weekStart) => ['sessions', 'weeklyStatistics', horseId, weekStart],
   horseProgress: (horseId, period) => ['sessions', 'progress', horseId, period],
   gaitProfile: horseId => ['sessions', 'gaitProfile', horseId],
-  gaitSamples: horseId => ['sessions', 'gaitSamples', horseId],
   previousProgramRuns: sessionId => ['sessions', 'previousProgramRuns', sessionId],
   track: sessionId => ['tracks', sessionId],
   publicRoute: sessionId => ['tracks', sessionId, 'public'],
