@@ -3,13 +3,21 @@
 from datetime import UTC, date, datetime
 from typing import Annotated, Any, TypeVar
 
-from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, StringConstraints
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    ConfigDict,
+    StringConstraints,
+    model_validator,
+)
 from pydantic.alias_generators import to_camel
 
 MAX_NAME_LENGTH = 100
 MAX_TEXT_LENGTH = 2000
 MIN_YEAR = 1900
 MAX_YEAR = 2100
+MAX_FIELD_COUNT = 100
 
 # PostgreSQL cannot store NUL. Pydantic refuses lone surrogates in any constrained string.
 NO_NUL_PATTERN = r"^[^\x00]*$"
@@ -35,6 +43,14 @@ class RequestSchema(Schema):
     """A request body or a part of one. An unknown field is a 422."""
 
     model_config = ConfigDict(extra="forbid")
+
+    @model_validator(mode="before")
+    @classmethod
+    def validate_field_count(cls, data: Any) -> Any:
+        # Each unknown field becomes an error of about 1 kB, and a body can hold 500,000 of them.
+        if isinstance(data, dict) and len(data) > MAX_FIELD_COUNT:
+            raise ValueError(f"must have at most {MAX_FIELD_COUNT} fields, got {len(data)}")
+        return data
 
     def apply_to(self, record: object) -> None:
         """Copy the fields present in the request to the attributes of the same name."""
