@@ -31,11 +31,13 @@ class SessionCreate(RequestSchema):
     notes: LongText = ""
     companion_ids: CompanionIds = Field(default_factory=list)
     photo_ids: PhotoIds = Field(default_factory=list)
-    sections: list[Section] = Field(default_factory=list, max_length=limits.MAX_SECTION_COUNT)
+    sections: list[Section] = Field(
+        default_factory=list, max_length=limits.MAX_SECTION_COUNT, fail_fast=True
+    )
     track: Track | None = None
     class_program_id: ProgramIdentifier | None = None
     program_runs: list[ProgramRun] = Field(
-        default_factory=list, max_length=limits.MAX_PROGRAM_RUN_COUNT
+        default_factory=list, max_length=limits.MAX_PROGRAM_RUN_COUNT, fail_fast=True
     )
     is_imported: bool = False
     plan_item_id: UUID | None = None
@@ -76,7 +78,9 @@ class VisibilityUpdate(RequestSchema):
 
 
 class SectionsUpdate(RequestSchema):
-    sections: list[SectionCorrection] = Field(min_length=1, max_length=limits.MAX_SECTION_COUNT)
+    sections: list[SectionCorrection] = Field(
+        min_length=1, max_length=limits.MAX_SECTION_COUNT, fail_fast=True
+    )
 
 
 class SessionSummary(Schema):

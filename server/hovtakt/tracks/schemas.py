@@ -10,6 +10,7 @@ MAX_SEGMENT_COUNT = 2000
 
 # An encoded number is a run of continuation characters and a final one; a point is two numbers.
 ENCODED_POINT_PATTERN = re.compile(r"[_-~]{0,6}[?-^][_-~]{0,6}[?-^]")
+MAX_ENCODED_POINT_LENGTH = 14
 
 # The recorder notices the duration limit one fix late, and segment times are not rounded.
 SegmentTime = Annotated[float, Field(ge=0, le=MAX_DURATION_S + 60)]
@@ -39,9 +40,19 @@ class TrackSegment(RequestSchema):
             )
         return self
 
+    @model_validator(mode="after")
+    def validate_polyline_length(self) -> Self:
+        """Bound the cost of decoding, which comes before the exact check of the point count."""
+        max_length = len(self.time_deltas_ms) * MAX_ENCODED_POINT_LENGTH
+        if len(self.polyline) > max_length:
+            raise ValueError(
+                f"polyline must have at most {max_length} characters, got {len(self.polyline)}"
+            )
+        return self
+
 
 class Track(RequestSchema):
-    segments: list[TrackSegment] = Field(max_length=MAX_SEGMENT_COUNT)
+    segments: list[TrackSegment] = Field(max_length=MAX_SEGMENT_COUNT, fail_fast=True)
 
     @model_validator(mode="after")
     def validate_point_count(self) -> Self:
