@@ -5,6 +5,7 @@ from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 
 from hovtakt.body_limit import BodyLimitMiddleware
+from hovtakt.cache_control import NoStoreMiddleware
 from hovtakt.context import Resources
 from hovtakt.database import create_database_engine
 from hovtakt.error_responses import describe_errors, register_error_handler
@@ -39,6 +40,7 @@ def create_api() -> FastAPI:
         redoc_url=None,
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     register_error_handler(app)
     for router in ROUTERS:

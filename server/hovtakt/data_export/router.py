@@ -28,8 +28,5 @@ async def export_data(
     return StreamingResponse(
         stream_archive(request.app.state.resources, user),
         media_type=ZIP_MEDIA_TYPE,
-        headers={
-            "Content-Disposition": 'attachment; filename="hovtakt.zip"',
-            "Cache-Control": "no-store",
-        },
+        headers={"Content-Disposition": 'attachment; filename="hovtakt.zip"'},
     )

@@ -5,9 +5,12 @@ import pytest
 from sqlalchemy import select
 
 from hovtakt.erasure.service import erase_account
+from hovtakt.horses.models import Horse
+from hovtakt.jobs import JOBS
 from hovtakt.users.models import User
 from tests.factories.identities import create_identity
 from tests.factories.media import upload_photo
+from tests.factories.records import mark_deleted
 
 
 @pytest.fixture
@@ -20,6 +23,15 @@ async def deleted_apple_user(client, db_session, gateways, user):
 
 async def list_user_names(db_session):
     return (await db_session.scalars(select(User.display_name))).all()
+
+
+async def test_scheduled_jobs_complete_a_deletion_marked_in_sql(db_session, resources, horse, user):
+    await mark_deleted(db_session, user)
+
+    for job in JOBS:
+        await job.run(resources)
+
+    assert (await db_session.scalars(select(User.id).union(select(Horse.id)))).all() == []
 
 
 async def test_erasure_resumes_after_a_crash(client, db_session, resources, run_erasure, user):
