@@ -33,6 +33,6 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     paddingVertical: spacing.xxl,
   },
   title: { marginTop: spacing.sm },
-  message: { maxWidth: 300 },
+  message: { width: '100%', maxWidth: 300 },
   action: { minWidth: 220, marginTop: spacing.md, paddingHorizontal: spacing.xxl },
 }));
