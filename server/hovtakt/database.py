@@ -11,13 +11,22 @@ from sqlalchemy import (
     MetaData,
     Text,
     TypeDecorator,
+    bindparam,
+    event,
     func,
     make_url,
     select,
 )
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.engine import AdaptedConnection
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, registry
+
+# The default of 100 is less than the number of statements in the application.
+PREPARED_STATEMENT_CACHE_SIZE = 500
+
+_LOCK_ID = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("id", type_=Text), 0)))
 
 
 class Base(DeclarativeBase):
@@ -66,17 +75,31 @@ class PydanticJson(TypeDecorator[Any]):
 
 
 def create_database_engine(database_url: PostgresDsn) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         make_url(str(database_url)).set(drivername="postgresql+asyncpg"),
-        pool_pre_ping=True,
         # Parameters hold addresses and coordinates, which must stay out of logged exceptions.
         hide_parameters=True,
-        # Compiling a statement with a high cost estimate takes far longer than running it.
-        connect_args={"server_settings": {"jit": "off"}},
+        # The most recently used connection is the likeliest to have a statement prepared.
+        pool_use_lifo=True,
+        connect_args={
+            "prepared_statement_cache_size": PREPARED_STATEMENT_CACHE_SIZE,
+            # Compiling a statement with a high cost estimate takes far longer than running it.
+            "server_settings": {"jit": "off"},
+        },
     )
+    event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
+    return engine
+
+
+def _reject_closed_connection(connection: AdaptedConnection, *_: object) -> None:
+    """Have the pool replace a connection that PostgreSQL has closed, as it does in a restart.
+
+    `pool_pre_ping` would do the same at the cost of three round trips per request.
+    """
+    if connection.driver_connection.is_closed():
+        raise DisconnectionError("PostgreSQL has closed the connection")
 
 
 async def lock_id(db_session: AsyncSession, record_id: UUID) -> None:
     """Serialize transactions on `record_id`, whether or not a row with that id exists yet."""
-    lock_key = func.hashtextextended(str(record_id), 0)
-    await db_session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    await db_session.execute(_LOCK_ID, {"id": str(record_id)})

@@ -1,5 +1,7 @@
 """Builds the production application, which `python -m hovtakt` serves."""
 
+import gc
+
 import jwt
 from fastapi import FastAPI
 
@@ -26,6 +28,8 @@ def create_production_app() -> FastAPI:
         apple=_create_apple_gateway(settings),
         google=_create_google_gateway(settings),
     )
+    # Imported objects live as long as the worker, and scanning them stalls every full collection.
+    gc.freeze()
     return create_app(settings, gateways)
 
 

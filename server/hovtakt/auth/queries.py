@@ -1,19 +1,21 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, or_, select
+from sqlalchemy import ColumnElement, bindparam, delete, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hovtakt.auth.models import AuthSession
 from hovtakt.users.models import User
 
+_SELECT_SIGNED_IN_USER = (
+    select(User)
+    .join(AuthSession)
+    .where(AuthSession.id == bindparam("auth_session_id"), User.deleted_at.is_(None))
+)
+
 
 async def find_signed_in_user(db_session: AsyncSession, *, auth_session_id: UUID) -> User | None:
-    return await db_session.scalar(
-        select(User)
-        .join(AuthSession)
-        .where(AuthSession.id == auth_session_id, User.deleted_at.is_(None))
-    )
+    return await db_session.scalar(_SELECT_SIGNED_IN_USER, {"auth_session_id": auth_session_id})
 
 
 async def lock_auth_session(

@@ -3,7 +3,21 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, delete, exists, select, tuple_, update
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Select,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    delete,
+    exists,
+    func,
+    select,
+    tuple_,
+    update,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -27,6 +41,43 @@ _IS_PERMITTED_VIEWER = and_(
     ~exists().where(User.id == LiveViewer.user_id, User.deleted_at.is_not(None)),
 )
 
+# These run for every batch. Array parameters give batches of all sizes one prepared statement.
+_SESSION_IDS = bindparam("session_ids", type_=ARRAY(Uuid))
+_SENDER_KEYS = select(
+    func.unnest(_SESSION_IDS), func.unnest(bindparam("sender_ids", type_=ARRAY(Uuid)))
+)
+_SELECT_VIEWERS = (
+    select(LiveViewer)
+    .join(LiveShare, _IS_PERMITTED_VIEWER)
+    .where(LiveViewer.session_id == any_(_SESSION_IDS))
+)
+_LOCK_RIDER_SHARES = (
+    select(LiveShare)
+    .where(tuple_(LiveShare.session_id, LiveShare.rider_id).in_(_SENDER_KEYS), IS_ACTIVE)
+    .order_by(LiveShare.session_id)
+    .with_for_update()
+)
+_VIEWER_KEY = (LiveViewer.session_id, LiveViewer.user_id)
+# A locked row is being marked or deleted elsewhere, and waiting for it could deadlock.
+_UNLOCKED_VIEWER_KEYS = (
+    select(*_VIEWER_KEY)
+    .where(tuple_(*_VIEWER_KEY).in_(_SENDER_KEYS))
+    .with_for_update(skip_locked=True)
+)
+_MARK_WATCHING = (
+    update(LiveViewer)
+    .where(tuple_(*_VIEWER_KEY).in_(_UNLOCKED_VIEWER_KEYS))
+    .values(watched_at=bindparam("now"))
+    .execution_options(synchronize_session=False)
+)
+
+
+def _bind_sender_keys(keys: Collection[SenderKey]) -> dict[str, list[UUID]]:
+    return {
+        "session_ids": [session_id for session_id, _ in keys],
+        "sender_ids": [sender_id for _, sender_id in keys],
+    }
+
 
 def _is_expired(now: datetime) -> ColumnElement[bool]:
     return LiveShare.updated_at <= now - RETENTION_PERIOD
@@ -47,11 +98,7 @@ async def group_viewers(
 ) -> defaultdict[UUID, list[LiveViewer]]:
     """Return the permitted viewers by session id."""
     viewers_by_session_id = defaultdict[UUID, list[LiveViewer]](list)
-    for viewer in await db_session.scalars(
-        select(LiveViewer)
-        .join(LiveShare, _IS_PERMITTED_VIEWER)
-        .where(LiveViewer.session_id.in_(session_ids))
-    ):
+    for viewer in await db_session.scalars(_SELECT_VIEWERS, {"session_ids": session_ids}):
         viewers_by_session_id[viewer.session_id].append(viewer)
     return viewers_by_session_id
 
@@ -65,13 +112,7 @@ async def lock_rider_shares(
     db_session: AsyncSession, *, keys: Collection[SenderKey]
 ) -> Sequence[LiveShare]:
     """Lock the active shares whose rider is the sender, in an order that cannot deadlock."""
-    statement = (
-        select(LiveShare)
-        .where(tuple_(LiveShare.session_id, LiveShare.rider_id).in_(keys), IS_ACTIVE)
-        .order_by(LiveShare.session_id)
-        .with_for_update()
-    )
-    return (await db_session.scalars(statement)).all()
+    return (await db_session.scalars(_LOCK_RIDER_SHARES, _bind_sender_keys(keys))).all()
 
 
 async def lock_silent_shares(db_session: AsyncSession, *, now: datetime) -> Sequence[LiveShare]:
@@ -82,14 +123,7 @@ async def lock_silent_shares(db_session: AsyncSession, *, now: datetime) -> Sequ
 async def mark_watching(
     db_session: AsyncSession, *, keys: Collection[SenderKey], now: datetime
 ) -> None:
-    columns = (LiveViewer.session_id, LiveViewer.user_id)
-    # A locked row is being marked or deleted elsewhere, and waiting for it could deadlock.
-    unlocked_keys = (
-        select(*columns).where(tuple_(*columns).in_(keys)).with_for_update(skip_locked=True)
-    )
-    await db_session.execute(
-        update(LiveViewer).where(tuple_(*columns).in_(unlocked_keys)).values(watched_at=now)
-    )
+    await db_session.execute(_MARK_WATCHING, {**_bind_sender_keys(keys), "now": now})
 
 
 async def delete_viewers(

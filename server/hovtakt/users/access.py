@@ -1,9 +1,13 @@
+from typing import cast
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, select, union_all
+from sqlalchemy import ColumnElement, SQLColumnExpression, Uuid, bindparam, select, union_all
 
 from hovtakt.blocks.models import Block
 from hovtakt.users.models import User
+
+# Takes the place of a viewer's id in statements that are built once and run for every viewer.
+VIEWER_ID = cast(UUID, bindparam("viewer_id", type_=Uuid))
 
 
 def is_user_visible(
