@@ -31,6 +31,6 @@ async def _format_report(context: Context, report: Report) -> str:
     if content.text != report.reported_text:
         lines.append(f"  edited to: {content.text!r}")
     for photo_id in content.photo_ids:
-        url = build_signed_url(context, photo_id=photo_id, variant=PhotoVariant.FULL)
-        lines.append(f"  photo:     {url}")
+        path = build_signed_url(context, photo_id=photo_id, variant=PhotoVariant.FULL)
+        lines.append(f"  photo:     {context.settings.build_public_url(path)}")
     return "\n".join(lines)
