@@ -109,6 +109,14 @@ test.describe('diary', () => {
     });
   }
 
+  test('the search field keeps its focus while it scrolls to the top', async ({ phone }) => {
+    const field = phone.getByRole('searchbox', 'Sök i anteckningar');
+    await phone.page.setViewportSize({ width: 320, height: 480 });
+    await field.click();
+    await expect.poll(async () => (await field.boundingBox()).y).toBeLessThan(200);
+    await expect(field).toBeFocused();
+  });
+
   test('filters by type', async ({ phone }) => {
     await phone.pressButton('Alla typer');
     await phone.chooseOption('Markarbete');

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ChipPicker } from '../../components/ChipPicker';
@@ -113,6 +114,9 @@ function HorseProfile({ horse, tab, onTabChange }) {
         }
         onRefresh={refreshHorse}
         onScroll={handleScroll}
+        // The scroll that reveals the search field must not dismiss the keyboard; a drag does.
+        keyboardDismissMode="none"
+        onScrollBeginDrag={Keyboard.dismiss}
         {...contentProps}
       />
     </Screen>
