@@ -10,7 +10,8 @@ const WATCH_OPTIONS = {
   interval: FIX_INTERVAL_MS,
   fastestInterval: FIX_INTERVAL_MS,
   showsBackgroundLocationIndicator: true,
-  // Android asks to turn on network positioning. GPS is enough if the rider declines.
+  // Android would deliver no fix until a dialog about network positioning is answered.
+  showLocationDialog: false,
   forceRequestLocation: true,
 };
 

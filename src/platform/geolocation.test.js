@@ -89,3 +89,10 @@ test('clears the watch with id 0', () => {
 
   expect(Geolocation.clearWatch).toHaveBeenCalledWith(0);
 });
+
+test('starts GPS without waiting for a settings dialog', () => {
+  startWatching();
+
+  const [, , options] = Geolocation.watchPosition.mock.lastCall;
+  expect(options).toMatchObject({ showLocationDialog: false, forceRequestLocation: true });
+});

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
 export function createNetworkStatus(apiUrl) {
@@ -7,6 +8,8 @@ export function createNetworkStatus(apiUrl) {
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityMethod: 'GET',
     reachabilityTest: async () => true,
+    // Android would otherwise report its own probe and skip this one.
+    useNativeReachability: false,
   });
 
   const onlineStore = createStore(() => true);
@@ -14,6 +17,8 @@ export function createNetworkStatus(apiUrl) {
   NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
     onlineStore.setState(isConnected !== false && isInternetReachable !== false),
   );
+  // iOS reports no change that happened while the app was suspended.
+  AppState.addEventListener('change', state => state === 'active' && NetInfo.refresh());
 
   return {
     isOnline: onlineStore.getState,

@@ -1,10 +1,12 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { createNetworkStatus } from './networkStatus';
 
 jest.mock('@react-native-community/netinfo', () => ({
   addEventListener: jest.fn(),
   configure: jest.fn(),
+  refresh: jest.fn(),
 }));
 
 function setUpNetworkStatus() {
@@ -33,4 +35,21 @@ test('notifies a listener only of changes', () => {
   [true, false, false, true].forEach(isConnected => emitState({ isConnected }));
 
   expect(listener.mock.calls).toEqual([[false], [true]]);
+});
+
+test('probes the API instead of using native reachability', () => {
+  setUpNetworkStatus();
+
+  expect(NetInfo.configure.mock.lastCall).toMatchObject([
+    { reachabilityUrl: 'https://api.example/health', useNativeReachability: false },
+  ]);
+});
+
+test('reads the network state again in the foreground', () => {
+  setUpNetworkStatus();
+  const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+
+  emitAppState('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
