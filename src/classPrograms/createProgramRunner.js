@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { isolateListener } from '../runtime/isolateListener';
 import { createAnnouncer } from './announcer';
 import { createHoldNotification } from './holdNotification';
 import { createProgramRun } from './programRun';
@@ -39,7 +40,10 @@ export function createProgramRunner({ services, i18n, recorder, programSettings 
 
   function setTicking(isTicking) {
     if (isTicking) {
-      intervalId ??= clock.setInterval(() => advanceRun(), TICK_INTERVAL_MS);
+      intervalId ??= clock.setInterval(
+        isolateListener(() => advanceRun()),
+        TICK_INTERVAL_MS,
+      );
     } else if (intervalId !== null) {
       clock.clearInterval(intervalId);
       intervalId = null;

@@ -37,3 +37,23 @@ test('stays below a minute at a slow walk', () => {
 test('restarts when the ride is resumed', () => {
   expect(measureFixes(610, second => ({ isPaused: second < 600 }))).toBe(10);
 });
+
+test('stays at zero at a walk on a 20 m circle', () => {
+  const buildFields = second => ({
+    northM: 10 * Math.sin(0.15 * second),
+    speedMs: 1.5,
+    isSpeedReported: true,
+  });
+
+  expect(measureFixes(600, buildFields)).toBe(0);
+});
+
+test('counts through speeds that are derived from jitter', () => {
+  expect(measureFixes(300, () => ({ speedMs: 2, isSpeedReported: false }))).toBe(300);
+});
+
+test('counts through 29 reported speeds in a row', () => {
+  const buildFields = second => ({ speedMs: second % 30 === 0 ? 0 : 2, isSpeedReported: true });
+
+  expect(measureFixes(300, buildFields)).toBe(300);
+});

@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
+import { isolateListener } from '../runtime/isolateListener';
 import { openConnection } from './openConnection';
 
 const INITIAL_RECONNECT_DELAY_MS = 1000;
@@ -89,7 +90,7 @@ export function createRealtimeClient({ services, tokenSource, appState = AppStat
 
     /** Calls `listener` with each server message of `type`. Returns a function that unsubscribes. */
     subscribe(type, listener) {
-      const subscription = { type, listener };
+      const subscription = { type, listener: isolateListener(listener) };
       subscriptions.add(subscription);
       return () => {
         subscriptions.delete(subscription);

@@ -28,6 +28,8 @@ async function startClient({ rejectedTokens, tokenSource = createFakeTokenSource
   return { ...services, appState, client, server, getStatus, getSentTokens };
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('messages', () => {
   test('sends the token in the first message and not in the URL', async () => {
     const { server, getSentTokens } = await startClient();
@@ -44,6 +46,20 @@ describe('messages', () => {
     await server.replayEvents([{ message: { type: 'ended' } }, { message: POSITION }]);
 
     expect(listener.mock.calls).toEqual([[POSITION]]);
+  });
+
+  test('passes a message to later subscribers when one throws', async () => {
+    const { client, server } = await startClient();
+    const listener = jest.fn();
+    jest.spyOn(console, 'error').mockImplementation();
+    client.subscribe('position', () => {
+      throw new Error('listener failure');
+    });
+    client.subscribe('position', listener);
+
+    await server.replayEvents([{ message: POSITION }]);
+
+    expect(listener).toHaveBeenCalledTimes(1);
   });
 
   test('passes nothing after unsubscribing', async () => {

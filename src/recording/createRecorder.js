@@ -1,11 +1,12 @@
 import { v4 as createUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 
+import { isolateListener } from '../runtime/isolateListener';
 import { createFixListeners } from './fixListeners';
 import { openJournal, readJournal } from './journal';
 import { createLocationTracker } from './locationTracker';
 import { buildRideState, IDLE_STATE } from './recorderState';
-import { applyRideEvent, createRide } from './rideEvents';
+import { applyRideEvent, createRide, replayRideEvents } from './rideEvents';
 import { MAX_DURATION_MS, MAX_START_AHEAD_MS } from './rideLimits';
 
 // Checked once a second, so an app kill loses at most 5 s.
@@ -110,14 +111,21 @@ export function createRecorder({ services, userId, i18n }) {
   function handleSamples(samples) {
     const isPaused = ride.status === 'paused';
     const fixes = [];
-    for (const { kind, timeMs: monotonicMs, ...point } of samples) {
+    for (const { kind, timeMs: monotonicMs, isSpeedReported, ...point } of samples) {
       const timeMs = toRidingTimeMs(monotonicMs);
       const isStandingStill = kind === 'standing';
       if (!isPaused && timeMs < MAX_DURATION_MS) {
         recordEvent({ type: 'sample', kind, timeMs, ...(isStandingStill ? {} : point) });
       }
       const timestampMs = clock.now() - (getMonotonicMs() - monotonicMs);
-      fixes.push({ ...point, timestampMs, ridingTimeMs: timeMs, isPaused, isStandingStill });
+      fixes.push({
+        ...point,
+        timestampMs,
+        ridingTimeMs: timeMs,
+        isPaused,
+        isSpeedReported,
+        isStandingStill,
+      });
     }
     handleProgress();
     if (isActive()) {
@@ -126,7 +134,7 @@ export function createRecorder({ services, userId, i18n }) {
   }
 
   return {
-    store,
+    store: { ...store, subscribe: listener => store.subscribe(isolateListener(listener)) },
     getRidingTimeMs,
     onFix: fixListeners.subscribe,
     end: () => endRide('rider'),
@@ -138,7 +146,7 @@ export function createRecorder({ services, userId, i18n }) {
       });
       if (events && !ride && !isDisposed) {
         openRide(events[0], events.at(-1).seq);
-        events.slice(1).forEach(event => applyRideEvent(ride, event));
+        replayRideEvents(ride, events.slice(1));
         // The class program that set an override did not survive the restart.
         recordEvent({ type: 'override', label: null });
         await commitEvent({ type: 'end', reason: ride.endReason ?? 'appKill' });

@@ -56,7 +56,7 @@ export function createFixFilter(startMs) {
     }
     minTimeMs = fix.timeMs + 1;
     jumpedFixes = [];
-    return { ...fix, speedMs, kind };
+    return { ...fix, speedMs, isSpeedReported: fix.speedMs !== null, kind };
   }
 
   function collectJump(fix) {

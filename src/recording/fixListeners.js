@@ -1,22 +1,17 @@
+import { isolateListener } from '../runtime/isolateListener';
+
 /** The recorder's fix subscribers. One that throws stops neither the ride nor the others. */
 export function createFixListeners() {
   const listeners = new Set();
   return {
     subscribe(listener) {
-      listeners.add(listener);
+      const isolatedListener = isolateListener(listener);
+      listeners.add(isolatedListener);
       return () => {
-        listeners.delete(listener);
+        listeners.delete(isolatedListener);
       };
     },
 
-    emit(fix) {
-      for (const listener of [...listeners]) {
-        try {
-          listener(fix);
-        } catch (error) {
-          console.error('An onFix listener threw', error);
-        }
-      }
-    },
+    emit: fix => [...listeners].forEach(listener => listener(fix)),
   };
 }

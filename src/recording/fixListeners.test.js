@@ -22,8 +22,17 @@ test('delivers fixes taken while standing still', async () => {
     timestampMs: Date.parse('2027-01-14T07:12:02Z'),
     ridingTimeMs: 2000,
     isPaused: false,
+    isSpeedReported: true,
     isStandingStill: true,
   });
+});
+
+test('marks a speed that is derived from positions', async () => {
+  const { emitFix, fixes } = await startWithListener();
+
+  emitFix({ speedMs: -1 });
+
+  expect(fixes).toMatchObject([{ isSpeedReported: false }]);
 });
 
 test('delivers fixes during a pause', async () => {
@@ -64,4 +73,16 @@ test('delivers to later listeners when one throws', async () => {
   emitFix();
 
   expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('delivers fixes when a store listener throws', async () => {
+  const { recorder, emitFix, fixes } = await startWithListener();
+  jest.spyOn(console, 'error').mockImplementation();
+  recorder.store.subscribe(() => {
+    throw new Error('listener failure');
+  });
+
+  emitFix();
+
+  expect(fixes).toHaveLength(1);
 });

@@ -1,9 +1,9 @@
+import { getUserStoragePath } from '../runtime/userStorage';
+
 const FORMAT_VERSION = 1;
 const RETRY_DELAY_MS = 4000;
 
-function getDirectory(userId) {
-  return `users/${userId}/recording`;
-}
+const getDirectory = userId => getUserStoragePath(userId, 'recording');
 
 function parseLine(line) {
   try {

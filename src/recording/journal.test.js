@@ -45,6 +45,17 @@ describe('after a restart', () => {
     expect(recorder.getResult().durationS).toBe(120);
   });
 
+  test('restores a ride whose resume line is damaged', async () => {
+    const { recorder, fileStorage, simulateRiding, restartApp } = await startRecorderHarness();
+    await simulateRiding({ speedMs: 3, durationS: 21 });
+    await recorder.end();
+    editJournal(fileStorage, text => text.replace('"resume"', '\0'));
+
+    const restarted = await restartApp();
+
+    expect(restarted.recorder.getResult()).toMatchObject({ distanceM: 60, durationS: 21 });
+  });
+
   test('rebuilds the result of an ended ride exactly', async () => {
     const { recorder, simulateRiding, restartApp } = await startRecorderHarness();
     await simulateRiding({ speedMs: 6, durationS: 20 });

@@ -24,13 +24,23 @@ export function createMeasurement(gaitProfile) {
   let pointCount = 0;
   let lastSampleMs = 0;
 
-  /** A segment that relocates before it has gone anywhere began at a false position. */
-  function discardFalseStart(segment) {
+  function appendSegment(startMs, startedAtMs) {
+    segments.push({ startedAtMs, startMs, endMs: null, startDistanceM: distanceM, points: [] });
+    trackChunks.startSegment();
+  }
+
+  /** A relocation starts a segment, so that neither a map nor a GPX import joins its two ends. */
+  function breakSegment(timeMs) {
+    const segment = segments.at(-1);
+    // A segment that relocates before it has gone anywhere began at a false position.
     if (distanceM - segment.startDistanceM <= MAX_ACCURACY_M) {
       distanceM = segment.startDistanceM;
       pointCount -= segment.points.length;
       segment.points = [];
       trackChunks.clearSegment();
+    } else if (segments.length < MAX_SEGMENT_COUNT) {
+      segment.endMs = timeMs;
+      appendSegment(timeMs, segment.startedAtMs + timeMs - segment.startMs);
     }
   }
 
@@ -53,14 +63,7 @@ export function createMeasurement(gaitProfile) {
       const startedAtMs = previous
         ? Math.max(epochMs, previous.startedAtMs + previous.endMs - previous.startMs)
         : epochMs;
-      segments.push({
-        startedAtMs,
-        startMs: timeMs,
-        endMs: null,
-        startDistanceM: distanceM,
-        points: [],
-      });
-      trackChunks.startSegment();
+      appendSegment(timeMs, startedAtMs);
       lastSampleMs = timeMs;
     },
 
@@ -78,13 +81,13 @@ export function createMeasurement(gaitProfile) {
       if (pointCount >= MAX_POINT_COUNT) {
         return;
       }
+      if (kind === 'relocated') {
+        breakSegment(timeMs);
+      }
       const segment = segments.at(-1);
       const point = { timeMs, lat, lng, speedMs, accuracyM };
-      const previous = kind === 'relocated' ? null : segment.points.at(-1);
+      const previous = segment.points.at(-1);
       const stepM = previous ? calculateDistance(previous, point) : null;
-      if (kind === 'relocated') {
-        discardFalseStart(segment);
-      }
       distanceM += stepM ?? 0;
       pointCount += 1;
       segment.points.push(point);

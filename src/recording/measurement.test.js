@@ -1,4 +1,6 @@
 import { buildFix, buildFixes } from '../../test/recording/buildFixes';
+import { buildGpx } from '../gpx/exportGpx';
+import { importGpx } from '../gpx/importGpx';
 import { measureFixSegments } from './measurement';
 import { decodeTrack } from './trackCodec';
 
@@ -26,6 +28,29 @@ test('leaves a far-off first fix out of the track', () => {
   const { track } = measureFixes([{ ...first, lat: 59 }, ...following]);
 
   expect(decodeTrack(track)[0][0]).toMatchObject({ lat: 60.000027, offsetS: 1 });
+});
+
+/** Rides 60 m, halts for a minute, relocates by 550 m and rides 57 m. */
+function measureRelocationAfterHalt() {
+  const leg = { speedMs: 3, durationS: 20 };
+  const fixes = buildFixes([leg, { speedMs: 0, durationS: 60 }, leg]);
+  return measureFixes(fixes.map((fix, index) => (index > 80 ? { ...fix, lng: 15.01 } : fix)));
+}
+
+test('starts a segment at a relocation', () => {
+  expect(measureRelocationAfterHalt().track.segments).toMatchObject([
+    { startS: 0, durationS: 81 },
+    { startS: 81, durationS: 19, startedAt: '2027-01-10T09:01:21.000Z' },
+  ]);
+});
+
+test('adds no distance for a relocation after a halt in a GPX round trip', () => {
+  const session = { id: 'ride-1', ...measureRelocationAfterHalt() };
+  const text = buildGpx({ session, userId: 'user-1', title: 'Glói' });
+
+  const { result } = importGpx(text, { userId: 'user-1', nowMs: Date.UTC(2027, 1, 1) });
+
+  expect(result).toMatchObject({ distanceM: 117, durationS: 100 });
 });
 
 test('adds no distance for a relocation in the middle of a ride', () => {

@@ -33,6 +33,8 @@ export function buildRideState({ ride, tracker, ridingTimeMs }) {
   };
 }
 
+export const isRideActive = ({ status }) => status === 'recording' || status === 'paused';
+
 /** Returns the status, or `waiting` for a ride that was started paused and has not run yet. */
 export function getRideStage({ status, durationS }) {
   return status === 'paused' && durationS === 0 ? 'waiting' : status;

@@ -43,3 +43,14 @@ export function applyRideEvent(ride, event) {
   ride.timeMs = Math.max(ride.timeMs, event.timeMs);
   EVENT_HANDLERS[event.type](ride, event);
 }
+
+/** Applies a journal's `events`. A damaged file can lack the `resume` that its samples follow. */
+export function replayRideEvents(ride, events) {
+  for (const event of events) {
+    if (event.type === 'sample' && ride.status !== 'recording') {
+      const epochMs = ride.createdAtMs + ride.timeMs;
+      applyRideEvent(ride, { type: 'resume', timeMs: ride.timeMs, epochMs });
+    }
+    applyRideEvent(ride, event);
+  }
+}

@@ -7,6 +7,7 @@ import { getCacheStatus } from '../data/treatCaches/getCacheStatus';
 import { applyPendingChanges } from '../data/treatCaches/pendingChanges';
 import { TREAT_CACHES_QUERY } from '../data/treatCaches/queries';
 import { calculateDistance } from '../geometry/coordinates';
+import { isRideActive } from '../recording/recorderState';
 import { selectCachesNear } from './circles';
 import { createCacheAlert } from './createCacheAlert';
 
@@ -25,8 +26,6 @@ const IDLE_STATE = {
   /** Those of `nearbyCaches` whose circle contains the rider. */
   findableCaches: [],
 };
-
-const isRideActive = ({ status }) => status === 'recording' || status === 'paused';
 
 /** Keeps the circles stored, and alerts when a ride enters one. See `docs/treat-caches.md`. */
 export function createTreatCacheMonitor({ recorder, outbox, programRunner, ...core }) {
