@@ -6,8 +6,10 @@ import { createLanguagePreference } from '../data/me/createLanguagePreference';
 import { createAccountDeletion } from '../data/privacy/createAccountDeletion';
 import { connectQueryManagers, createQueryClient } from '../data/queryCache';
 import { createI18n, selectLanguage } from '../i18n/createI18n';
+import { isRideActive } from '../recording/recorderState';
 import { createPendingLink } from './createPendingLink';
 import { createUserRuntime } from './createUserRuntime';
+import { deferSignOut } from './deferSignOut';
 
 /**
  * Owns what outlives React's tree, so that a ride goes on when the screens unmount.
@@ -23,6 +25,7 @@ export function createAppRuntime(services) {
   const auth = createAuth({ secureStorage: services.secureStorage, publicApi });
   const store = createStore(() => ({ status: 'starting', userRuntime: null }));
   let lastTransition = Promise.resolve();
+  let endDeferral = null;
 
   async function disposeUserRuntime() {
     const { userRuntime } = store.getState();
@@ -49,6 +52,19 @@ export function createAppRuntime(services) {
     return lastTransition;
   }
 
+  /** Recording needs no token, so an expired sign-in waits for the end of a ride. */
+  function applyAuthState() {
+    const { userRuntime } = store.getState();
+    const isRiding = userRuntime && isRideActive(userRuntime.recorder.store.getState());
+    if (isRiding && auth.store.getState().hasExpired) {
+      endDeferral ??= deferSignOut(userRuntime, applyAuthState);
+    } else {
+      endDeferral?.();
+      endDeferral = null;
+      enqueueTransition(switchUser);
+    }
+  }
+
   /** Reads the keychain. An unreadable keychain gives `failed`, never a sign-out. */
   async function start() {
     await languagePreference.restore();
@@ -57,7 +73,7 @@ export function createAppRuntime(services) {
   }
 
   connectQueryManagers(services.networkStatus);
-  auth.store.subscribe(() => enqueueTransition(switchUser));
+  auth.store.subscribe(applyAuthState);
 
   return {
     services,

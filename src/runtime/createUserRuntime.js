@@ -15,23 +15,12 @@ import { createRideDraft } from '../recording/rideDraft';
 import { openReminders } from '../reminders/openReminders';
 import { createTreatCacheMonitor } from '../treatCaches/createTreatCacheMonitor';
 import { createWatchRemote } from '../watch/createWatchRemote';
+import { createDisposableStack } from './createDisposableStack';
 
-/** Creates and connects the objects that live for as long as one user is signed in. */
-export async function createUserRuntime({ services, auth, i18n, languagePreference, userId }) {
-  const disposables = [];
-
-  function addDisposable(disposable) {
-    disposables.unshift(disposable);
-    return disposable;
-  }
-
-  /** Disposes in reverse order of creation, so nothing outlives what it depends on. */
-  async function dispose() {
-    for (const disposable of disposables) {
-      await disposable.dispose();
-    }
-  }
-
+async function createUserObjects(
+  { services, auth, i18n, languagePreference, userId },
+  addDisposable,
+) {
   const tokenSource = auth.createTokenSource(userId);
   const api = createApiClient({ services, tokenSource });
   const { keyValueStorage } = services;
@@ -69,6 +58,17 @@ export async function createUserRuntime({ services, auth, i18n, languagePreferen
     notificationReceiver,
     treatCacheMonitor,
     liveShare,
-    dispose,
   };
+}
+
+/** Creates and connects the objects that live for as long as one user is signed in. */
+export async function createUserRuntime(options) {
+  const { addDisposable, dispose } = createDisposableStack();
+  try {
+    return { ...(await createUserObjects(options, addDisposable)), dispose };
+  } catch (error) {
+    // A retry must not share the user's files with the objects of this attempt.
+    await dispose();
+    throw error;
+  }
 }
