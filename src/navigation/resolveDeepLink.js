@@ -25,7 +25,11 @@ export function resolveDeepLink(url, routes) {
   if (!route || !hasValidIds(match.params)) {
     return null;
   }
-  return route.isTabRoot
-    ? buildOpenTabAction(route.name, match.params)
-    : StackActions.push(route.name, match.params);
+  if (route.isTabRoot) {
+    return buildOpenTabAction(route.name, match.params);
+  }
+  // A screen without params, such as the ride's, must not open on top of itself.
+  return match.params
+    ? StackActions.push(route.name, match.params)
+    : CommonActions.navigate(route.name);
 }
