@@ -50,8 +50,11 @@ export function createAuth({ secureStorage, publicApi }) {
 
   async function signOut() {
     const previousCredentials = credentials;
-    if (previousCredentials) {
+    // An expired sign-in keeps its screens until a ride in progress has ended.
+    if (previousCredentials || store.getState().hasExpired) {
       await clearCredentials({ hasExpired: false });
+    }
+    if (previousCredentials) {
       revokeCredentials(previousCredentials);
     }
   }

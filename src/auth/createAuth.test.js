@@ -63,6 +63,15 @@ test('signs out when the refresh token is rejected', async () => {
   expect(auth.store.getState()).toEqual({ userId: null, hasExpired: true });
 });
 
+test('a sign-out ends the expired state', async () => {
+  const { api, auth } = await signInWithExpiredToken(buildErrorReply(401, 'unauthorized'));
+  await expect(api.get('/me')).rejects.toThrow();
+
+  await auth.signOut();
+
+  expect(auth.store.getState()).toEqual({ userId: null, hasExpired: false });
+});
+
 test("sends nothing with one user's client once another user is signed in", async () => {
   const { api, auth, fakeApi } = await signInWithExpiredToken();
   await auth.signIn(buildTokens({ userId: 'other-user' }));
