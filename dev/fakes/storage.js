@@ -11,8 +11,6 @@ export function createFakeKeyValueStorage(entries = new Map()) {
       await entries.set(key, value);
     },
     getAllKeys: async () => [...(await entries.keys())],
-    getMany: async keys =>
-      Object.fromEntries(await Promise.all(keys.map(async key => [key, await getItem(key)]))),
     async removeMany(keys) {
       await Promise.all(keys.map(removeItem));
     },

@@ -19,7 +19,7 @@ const PAUSE_TIMEOUT_MS = 2 * 3_600_000;
  */
 export function createRecorder({ services, userId, i18n }) {
   const { clock, fileStorage, geolocation } = services;
-  const store = createStore(() => ({ ...IDLE_STATE, isRestored: false }));
+  const store = createStore(() => IDLE_STATE);
   const fixListeners = createFixListeners();
   const tracker = createLocationTracker({
     services,
@@ -151,7 +151,6 @@ export function createRecorder({ services, userId, i18n }) {
         recordEvent({ type: 'override', label: null });
         await commitEvent({ type: 'end', reason: ride.endReason ?? 'appKill' });
       }
-      store.setState({ isRestored: true });
     },
 
     /** Resolves to the permission (`granted` means started), or `busy` if a ride exists. */

@@ -14,7 +14,7 @@ describe('after a restart', () => {
   test('is idle without a journal', async () => {
     const { getState } = await createRecorderHarness().restartApp();
 
-    expect(getState()).toMatchObject({ status: 'idle', isRestored: true });
+    expect(getState()).toMatchObject({ status: 'idle', hasStorageError: false });
   });
 
   test('offers an interrupted ride with tracking off', async () => {
@@ -180,7 +180,7 @@ test('reports a journal that cannot be read', async () => {
 
   await recorder.restore();
 
-  expect(getState()).toMatchObject({ isRestored: true, hasStorageError: true });
+  expect(getState()).toMatchObject({ status: 'idle', hasStorageError: true });
 });
 
 test('writes nothing during a pause', async () => {
