@@ -4,6 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import PostgresDsn, TypeAdapter
+from pydantic_core import from_json
 from sqlalchemy import (
     DateTime,
     Dialect,
@@ -79,6 +80,7 @@ def create_database_engine(database_url: PostgresDsn) -> AsyncEngine:
         make_url(str(database_url)).set(drivername="postgresql+asyncpg"),
         # Parameters hold addresses and coordinates, which must stay out of logged exceptions.
         hide_parameters=True,
+        json_deserializer=from_json,
         # The most recently used connection is the likeliest to have a statement prepared.
         pool_use_lifo=True,
         connect_args={

@@ -1,15 +1,12 @@
 from typing import cast
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Uuid, bindparam, case, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, case, select
 
 from hovtakt.feed.models import FeedItem
 from hovtakt.horses.access import is_horse_visible
 from hovtakt.horses.models import Horse
 from hovtakt.sessions.access import AccessColumns, is_session_visible
-
-# Takes the place of a viewer's id in statements that are built once and run for every viewer.
-VIEWER_ID = cast(UUID, bindparam("viewer_id", type_=Uuid))
 
 _ITEM_COLUMNS = AccessColumns(
     cast(SQLColumnExpression[UUID], FeedItem.author_id), FeedItem.horse_id, FeedItem.visibility

@@ -15,7 +15,7 @@ from hovtakt.engagement.access import is_comment_visible, is_like_visible
 from hovtakt.engagement.models import Comment, Like
 from hovtakt.events.access import is_event_visible
 from hovtakt.events.models import Event
-from hovtakt.feed.access import VIEWER_ID, is_item_visible
+from hovtakt.feed.access import is_item_visible
 from hovtakt.feed.models import FeedItem, FeedItemKind
 from hovtakt.feed.timeline import select_timeline_ids
 from hovtakt.horses.access import is_horse_visible
@@ -28,7 +28,7 @@ from hovtakt.sessions.models import SessionPhoto, TrainingSession
 from hovtakt.sessions.queries import build_visible_preview
 from hovtakt.tracks.models import StoredTrack
 from hovtakt.tracks.schemas import PreviewLine
-from hovtakt.users.access import is_user_visible
+from hovtakt.users.access import VIEWER_ID, is_user_visible
 from hovtakt.users.models import User
 from hovtakt.users.queries import USER_SUMMARY_OPTIONS
 

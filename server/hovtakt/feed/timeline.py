@@ -19,10 +19,11 @@ from sqlalchemy import (
 )
 from sqlalchemy.sql.expression import Subquery
 
-from hovtakt.feed.access import VIEWER_ID, is_item_visible
+from hovtakt.feed.access import is_item_visible
 from hovtakt.feed.models import IS_PUBLIC_SQL, FeedItem
 from hovtakt.follows.access import select_followed_horse_ids, select_followed_user_ids
 from hovtakt.horses.access import select_member_horse_ids
+from hovtakt.users.access import VIEWER_ID
 from hovtakt.users.models import User
 
 _IS_BEFORE_CURSOR = tuple_(FeedItem.published_at, FeedItem.id) < tuple_(

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, case, select
+from sqlalchemy import ColumnElement, Select, bindparam, case, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload, undefer
@@ -17,6 +17,7 @@ from hovtakt.sessions.models import (
 )
 from hovtakt.tracks.models import StoredTrack
 from hovtakt.tracks.schemas import PreviewLine
+from hovtakt.users.access import VIEWER_ID
 from hovtakt.users.models import User
 from hovtakt.users.queries import USER_NAME_KEYSET, USER_SUMMARY_OPTIONS, select_user_summaries
 
@@ -29,7 +30,18 @@ DIARY_KEYSET = Keyset(
 _SUMMARY_OPTIONS = (
     joinedload(TrainingSession.rider, innerjoin=True).options(*USER_SUMMARY_OPTIONS),
     joinedload(TrainingSession.horse).options(*HORSE_SUMMARY_OPTIONS),
-    selectinload(TrainingSession.photo_attachments).joinedload(SessionPhoto.photo),
+)
+
+_SESSION_ID = bindparam("session_id", type_=TrainingSession.id.type)
+_SELECT_RIDER_ID = select(TrainingSession.rider_id).where(TrainingSession.id == _SESSION_ID)
+_SELECT_TOMBSTONE = select(SessionTombstone.session_id).filter_by(
+    rider_id=bindparam("rider_id"), session_id=_SESSION_ID
+)
+_SELECT_COMPANIONS = (
+    select_user_summaries(VIEWER_ID)
+    .join(SessionCompanion, SessionCompanion.user_id == User.id)
+    .where(SessionCompanion.session_id == _SESSION_ID)
+    .order_by(*USER_NAME_KEYSET.columns)
 )
 
 SummarySelect = Select[TrainingSession, list[PreviewLine] | None]
@@ -43,13 +55,19 @@ def build_visible_preview(viewer_id: UUID) -> ColumnElement[list[PreviewLine] | 
     )
 
 
-def select_session_summaries(viewer_id: UUID) -> SummarySelect:
-    """Select the sessions that the viewer may see, each with the preview that they may see."""
+def _select_visible_sessions(viewer_id: UUID) -> SummarySelect:
     return (
         select(TrainingSession, build_visible_preview(viewer_id))
         .outerjoin(TrainingSession.track)
         .where(is_session_visible(viewer_id))
         .options(*_SUMMARY_OPTIONS)
+    )
+
+
+def select_session_summaries(viewer_id: UUID) -> SummarySelect:
+    """Select the sessions that the viewer may see, each with the preview that they may see."""
+    return _select_visible_sessions(viewer_id).options(
+        selectinload(TrainingSession.photo_attachments).joinedload(SessionPhoto.photo)
     )
 
 
@@ -61,16 +79,22 @@ def select_rider_sessions(*, viewer_id: UUID, rider_id: UUID) -> SummarySelect:
     return select_session_summaries(viewer_id).where(TrainingSession.rider_id == rider_id)
 
 
+_SELECT_DETAIL = (
+    _select_visible_sessions(VIEWER_ID)
+    .where(TrainingSession.id == _SESSION_ID)
+    .options(undefer(TrainingSession.sections), undefer(TrainingSession.program_runs))
+    .options(joinedload(TrainingSession.photo_attachments).joinedload(SessionPhoto.photo))
+    .execution_options(populate_existing=True)
+)
+
+
 async def find_session_detail(
     db_session: AsyncSession, *, viewer_id: UUID, session_id: UUID
 ) -> tuple[TrainingSession, list[PreviewLine] | None] | None:
     result = await db_session.execute(
-        select_session_summaries(viewer_id)
-        .where(TrainingSession.id == session_id)
-        .options(undefer(TrainingSession.sections), undefer(TrainingSession.program_runs))
-        .execution_options(populate_existing=True)
+        _SELECT_DETAIL, {"viewer_id": viewer_id, "session_id": session_id}
     )
-    return result.one_or_none()
+    return result.unique().one_or_none()
 
 
 async def find_session_for_edit(
@@ -89,25 +113,21 @@ async def find_session_for_edit(
 
 async def find_rider_id(db_session: AsyncSession, *, session_id: UUID) -> UUID | None:
     """Return the author of a session, whatever its visibility."""
-    return await db_session.scalar(
-        select(TrainingSession.rider_id).where(TrainingSession.id == session_id)
-    )
+    return await db_session.scalar(_SELECT_RIDER_ID, {"session_id": session_id})
 
 
 async def list_companions(
     db_session: AsyncSession, *, viewer_id: UUID, session_id: UUID
 ) -> Sequence[User]:
     companions = await db_session.scalars(
-        select_user_summaries(viewer_id)
-        .join(SessionCompanion, SessionCompanion.user_id == User.id)
-        .where(SessionCompanion.session_id == session_id)
-        .order_by(*USER_NAME_KEYSET.columns)
+        _SELECT_COMPANIONS, {"viewer_id": viewer_id, "session_id": session_id}
     )
     return companions.all()
 
 
 async def has_tombstone(db_session: AsyncSession, *, rider_id: UUID, session_id: UUID) -> bool:
-    return await db_session.get(SessionTombstone, (rider_id, session_id)) is not None
+    parameters = {"rider_id": rider_id, "session_id": session_id}
+    return await db_session.scalar(_SELECT_TOMBSTONE, parameters) is not None
 
 
 async def insert_tombstone(db_session: AsyncSession, *, rider_id: UUID, session_id: UUID) -> None:

@@ -1,4 +1,4 @@
-import zlib
+import gzip
 from collections.abc import Sequence
 from itertools import accumulate
 from typing import NamedTuple
@@ -7,9 +7,11 @@ import polyline
 
 from hovtakt.errors import InvalidFieldError
 from hovtakt.geometry import Coordinate
-from hovtakt.tracks.schemas import Track, TrackSegment
+from hovtakt.tracks.schemas import Track, TrackSegment, VisibleTrack
 
 COORDINATE_PRECISION = 6
+# Higher levels take several times as long for a few percent.
+COMPRESSION_LEVEL = 4
 
 
 class TrackPoint(NamedTuple):
@@ -38,7 +40,10 @@ def decode_points(segment: TrackSegment) -> list[TrackPoint]:
 
 
 def compress_track(track: Track) -> bytes:
-    """Store speeds to 0.1 m/s and accuracies to 1 m; finer digits are incompressible noise."""
+    """Return the gzipped JSON of an untrimmed `VisibleTrack`, which can be sent as it is stored.
+
+    Speeds are rounded to 0.1 m/s and accuracies to 1 m; finer digits are incompressible noise.
+    """
     segments = [
         segment.model_copy(
             update={
@@ -48,8 +53,9 @@ def compress_track(track: Track) -> bytes:
         )
         for segment in track.segments
     ]
-    return zlib.compress(Track(segments=segments).model_dump_json().encode())
+    track_json = VisibleTrack(segments=segments, is_trimmed=False).model_dump_json()
+    return gzip.compress(track_json.encode(), COMPRESSION_LEVEL, mtime=0)
 
 
 def decompress_track(compressed_track: bytes) -> Track:
-    return Track.model_validate_json(zlib.decompress(compressed_track))
+    return Track.model_validate_json(gzip.decompress(compressed_track), extra="ignore")

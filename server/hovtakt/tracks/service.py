@@ -29,14 +29,15 @@ def build_stored_track(track: Track, privacy_seed: bytes) -> StoredTrack | None:
     )
 
 
-async def get_track(context: Context, *, user: User, session_id: UUID) -> VisibleTrack:
+async def get_track(context: Context, *, user: User, session_id: UUID) -> VisibleTrack | bytes:
+    """Return an untrimmed track as it is stored, in gzipped JSON."""
     row = await queries.find_track(context.db_session, viewer_id=user.id, session_id=session_id)
     if row is None:
         raise NotFoundError("session", session_id)
     compressed_track, public_ranges, has_full_access = row
     if compressed_track is None:
         return VisibleTrack(segments=[], is_trimmed=False)
-    track = decompress_track(compressed_track)
     if has_full_access:
-        return VisibleTrack(segments=track.segments, is_trimmed=False)
+        return compressed_track
+    track = decompress_track(compressed_track)
     return VisibleTrack(segments=trim_track(track, public_ranges), is_trimmed=True)

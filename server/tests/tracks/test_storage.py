@@ -61,6 +61,18 @@ async def test_author_receives_the_track_as_saved(client, horse):
     assert response.json() == {"segments": segments, "isTrimmed": False}
 
 
+@pytest.mark.parametrize(("accepted", "expected"), [("gzip", "gzip"), ("identity", None)])
+async def test_track_is_sent_in_an_accepted_encoding(client, horse, accepted, expected):
+    ride = await save_ride(client, horse)
+
+    response = await client.get(
+        f"/sessions/{ride['id']}/track", headers={"Accept-Encoding": accepted}
+    )
+
+    assert response.headers.get("Content-Encoding") == expected
+    assert response.json()["isTrimmed"] is False
+
+
 @pytest.mark.parametrize("track", [None, {"segments": []}, build_track([])])
 async def test_ride_without_points_has_no_route(client, horse, track):
     ride = await save_ride(client, horse, track=track)
