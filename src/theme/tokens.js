@@ -15,6 +15,7 @@ const numeric = { fontWeight: '800', fontVariant: ['tabular-nums'] };
 
 export const typography = {
   timer: { ...numeric, fontSize: 88, lineHeight: 96, letterSpacing: -3 },
+  posterNumber: { ...numeric, fontSize: 64, lineHeight: 68, letterSpacing: -2 },
   heroNumber: { ...numeric, fontSize: 38, lineHeight: 44, letterSpacing: -1 },
   cardNumber: { ...numeric, fontSize: 26, lineHeight: 32, letterSpacing: -0.5 },
   rowNumber: { ...numeric, fontSize: 17, lineHeight: 22 },
