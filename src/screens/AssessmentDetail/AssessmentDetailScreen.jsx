@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { AssessmentTotalsCard } from '../../components/horses/AssessmentTotalsCard';
 import { MarkBar } from '../../components/horses/MarkBar';
-import { RecordBoundary } from '../../components/horses/RecordBoundary';
+import { RecordBoundary } from '../../components/RecordBoundary';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { RoundIconButton } from '../../components/RoundIconButton';
 import { Screen } from '../../components/Screen';

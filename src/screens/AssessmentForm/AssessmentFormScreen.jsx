@@ -12,9 +12,9 @@ import { AssessmentTotalsCard } from '../../components/horses/AssessmentTotalsCa
 import { MarkBar } from '../../components/horses/MarkBar';
 import { MeritFormLayout } from '../../components/horses/MeritFormLayout';
 import { PastDateField } from '../../components/horses/PastDateField';
-import { RecordBoundary } from '../../components/horses/RecordBoundary';
+import { RecordBoundary } from '../../components/RecordBoundary';
 import { ScoreField } from '../../components/horses/ScoreField';
-import { useRecordForm } from '../../components/horses/useRecordForm';
+import { useRecordForm } from '../../components/forms/useRecordForm';
 import { getQueryError } from '../../components/QueryBoundary';
 import fieldLimits from '../../data/fieldLimits.json';
 import {

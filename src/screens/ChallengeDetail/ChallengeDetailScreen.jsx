@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { JoinButton } from '../../components/challenges/JoinButton';
 import { TagPrompt } from '../../components/challenges/TagPrompt';
-import { RecordBoundary } from '../../components/horses/RecordBoundary';
+import { RecordBoundary } from '../../components/RecordBoundary';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';

@@ -5,7 +5,7 @@ import { UserAvatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { EventPickerField } from '../../components/events/EventPickerField';
 import { FormError } from '../../components/forms/FormError';
-import { useRecordForm } from '../../components/horses/useRecordForm';
+import { useRecordForm } from '../../components/forms/useRecordForm';
 import { ListRow } from '../../components/ListRow';
 import { useToast } from '../../components/overlays/Toast';
 import { PhotoPickerField } from '../../components/photos/PhotoPickerField';

@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { MemberRow } from '../../components/horses/MemberRow';
-import { RecordBoundary } from '../../components/horses/RecordBoundary';
+import { RecordBoundary } from '../../components/RecordBoundary';
 import { QueryList } from '../../components/QueryList';
 import { RiderSearchSheet } from '../../components/riders/RiderSearchSheet';
 import { Screen } from '../../components/Screen';

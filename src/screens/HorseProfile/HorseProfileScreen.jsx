@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ChipPicker } from '../../components/ChipPicker';
 import { HorseCover } from '../../components/horses/HorseCover';
-import { RecordBoundary } from '../../components/horses/RecordBoundary';
+import { RecordBoundary } from '../../components/RecordBoundary';
 import { HorseFollowBar } from '../../components/people/HorseFollowBar';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';

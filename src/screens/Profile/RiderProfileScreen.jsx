@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { RecordBoundary } from '../../components/horses/RecordBoundary';
+import { RecordBoundary } from '../../components/RecordBoundary';
 import { FollowButton } from '../../components/people/FollowButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';

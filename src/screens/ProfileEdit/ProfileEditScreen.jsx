@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { FormError } from '../../components/forms/FormError';
-import { useRecordForm } from '../../components/horses/useRecordForm';
+import { useRecordForm } from '../../components/forms/useRecordForm';
 import { getProfileValues, ProfileFields } from '../../components/people/ProfileFields';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { DisciplineCard } from '../../components/horses/DisciplineCard';
-import { RecordBoundary } from '../../components/horses/RecordBoundary';
+import { RecordBoundary } from '../../components/RecordBoundary';
 import { ListRow } from '../../components/ListRow';
 import { Metric } from '../../components/Metric';
 import { QueryList } from '../../components/QueryList';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { EmptyState } from '../../components/EmptyState';
-import { RecordBoundary } from '../../components/horses/RecordBoundary';
+import { RecordBoundary } from '../../components/RecordBoundary';
 import { LANDSCAPE_AVATAR_SIZE, LandscapeCard } from '../../components/people/LandscapeCard';
 import { RiderList } from '../../components/people/RiderList';
 import { describeStable } from '../../components/people/StableRow';

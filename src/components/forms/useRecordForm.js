@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
 
-import { useDiscardGuard } from '../forms/useDiscardGuard';
+import { useDiscardGuard } from './useDiscardGuard';
 
 /**
  * The state of a screen that edits `record`, or creates one when it is undefined. `recordId` stays

@@ -1,8 +1,8 @@
-import { ErrorState } from '../ErrorState';
-import { LoadingSkeleton, SkeletonBlock } from '../LoadingSkeleton';
-import { hasVisibleData, QueryBoundary } from '../QueryBoundary';
-import { Screen } from '../Screen';
-import { ScreenHeader } from '../ScreenHeader';
+import { ErrorState } from './ErrorState';
+import { LoadingSkeleton, SkeletonBlock } from './LoadingSkeleton';
+import { hasVisibleData, QueryBoundary } from './QueryBoundary';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
 
 const NOT_FOUND_ERROR = { status: 404 };
 
