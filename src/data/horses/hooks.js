@@ -1,4 +1,5 @@
 import { useUserRuntime } from '../../runtime/contexts';
+import { useAddPendingPhoto } from '../media/profilePhotos';
 import { PERSISTED_QUERY_OPTIONS } from '../queryCache';
 import { useApiMutation, useApiQuery } from '../queryHooks';
 import { queryKeys } from '../queryKeys';
@@ -24,10 +25,12 @@ export const HORSE_DEPENDENT_KEYS = [
 
 /** The horses on which the user has a role, as an array. */
 export function useHorses() {
+  const addPendingPhoto = useAddPendingPhoto();
   return useApiQuery({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: queryKeys.ownHorses,
     request: listHorses,
+    select: horses => horses.map(addPendingPhoto),
   });
 }
 

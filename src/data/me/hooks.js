@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useAppRuntime, useUserRuntime } from '../../runtime/contexts';
+import { useAddPendingPhoto } from '../media/profilePhotos';
 import { PERSISTED_QUERY_OPTIONS } from '../queryCache';
 import { useApiMutation, useApiQuery } from '../queryHooks';
 import { queryKeys } from '../queryKeys';
@@ -8,7 +9,13 @@ import { changeEmail, changePassword, getMe, updateMe } from './endpoints';
 
 /** The signed-in user. `data` is always defined inside the signed-in screens. */
 export function useMe() {
-  return useApiQuery({ ...PERSISTED_QUERY_OPTIONS, queryKey: queryKeys.me, request: getMe });
+  const addPendingPhoto = useAddPendingPhoto();
+  return useApiQuery({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: queryKeys.me,
+    request: getMe,
+    select: addPendingPhoto,
+  });
 }
 
 export function useUpdateMe() {
@@ -28,7 +35,7 @@ export function useChangePassword() {
   return useApiMutation({ request: changePassword, invalidatedKeys: [queryKeys.me] });
 }
 
-/** Works offline. Fetching the account is what makes `startLanguageSync` send the language. */
+/** Works offline. Fetching the account is what makes `startAccountFieldSync` send the language. */
 export function useChangeLanguage() {
   const { languagePreference } = useAppRuntime();
   const { queryClient } = useUserRuntime();

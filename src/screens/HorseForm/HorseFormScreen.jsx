@@ -22,7 +22,7 @@ function HorseForm({ horse, isPedigreeOnly = false }) {
 
   const handleHorseSubmit = form.handleSubmit(values => {
     const body = horse ? buildHorseChanges(values, defaultValues) : buildHorseBody(values);
-    saveHorse.mutate({ body, photo: values.photo }, { onSuccess: closeForm });
+    saveHorse.mutate(body, { onSuccess: closeForm });
   });
 
   return (

@@ -23,7 +23,7 @@ export function buildHorseBody(values) {
   };
 }
 
-/** Leaves out unchanged fields, so a co-owner's edit or a photo that is still uploading is kept. */
+/** Leaves out unchanged fields, so a co-owner's concurrent edit is kept. */
 export function buildHorseChanges(values, initialValues) {
   const initialBody = buildHorseBody(initialValues);
   return Object.fromEntries(
