@@ -5,8 +5,8 @@ import { useToday } from '../../hooks/useClockValue';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { AppText } from '../AppText';
 import { Column, Row } from '../Stack';
+import { WatermarkCard } from '../WatermarkCard';
 import { formatChallengeStatus } from './formatChallengeStatus';
-import { WatermarkCard } from './WatermarkCard';
 
 /** A challenge's status and title over one large `value` and its `unit`. */
 export function ChallengeHero({ challenge, value, unit, children, ...props }) {

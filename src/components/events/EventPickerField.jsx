@@ -2,41 +2,34 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEvents } from '../../data/events/hooks';
+import { createThemedStyles } from '../../theme';
 import { Button } from '../Button';
 import { SelectField } from '../forms/SelectField';
 import { BottomSheet } from '../overlays/BottomSheet';
-import { QueryBoundary } from '../QueryBoundary';
+import { SheetList } from '../overlays/SheetList';
 import { EVENT_ICONS } from './eventIcons';
 import { EventRow } from './EventRow';
 import { EventScopePicker, NoEventsState } from './EventScopePicker';
 
 function EventChoices({ onSelect }) {
-  const { t } = useTranslation();
+  const styles = useStyles();
   const [scope, setScope] = useState('upcoming');
   const eventsQuery = useEvents(scope);
   return (
     <>
       <EventScopePicker value={scope} onChange={setScope} />
-      <QueryBoundary query={eventsQuery}>
-        {events =>
-          events.length > 0 ? (
-            events.map(event => (
-              <EventRow key={event.id} event={event} onPress={() => onSelect(event)} />
-            ))
-          ) : (
-            <NoEventsState scope={scope} />
-          )
-        }
-      </QueryBoundary>
-      {eventsQuery.hasNextPage ? (
-        <Button
-          variant="plain"
-          size="small"
-          label={t('events.picker.showMore')}
-          isBusy={eventsQuery.isFetchingNextPage}
-          onPress={eventsQuery.fetchNextPage}
-        />
-      ) : null}
+      <SheetList
+        query={eventsQuery}
+        emptyState={<NoEventsState scope={scope} />}
+        renderItem={event => (
+          <EventRow
+            key={event.id}
+            event={event}
+            onPress={() => onSelect(event)}
+            style={styles.row}
+          />
+        )}
+      />
     </>
   );
 }
@@ -75,3 +68,5 @@ export function EventPickerField({ value, onChange }) {
     </>
   );
 }
+
+const useStyles = createThemedStyles(({ spacing }) => ({ row: { paddingVertical: spacing.sm } }));

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useToday } from '../../hooks/useClockValue';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles } from '../../theme';
 import { AppText } from '../AppText';
 import { UserAvatar } from '../Avatar';
 import { HorseAvatar } from '../horses/HorseAvatar';
+import { getRiderName } from '../riders/getRiderName';
 import { formatSessionTitle } from '../sessions/formatSessionTitle';
 import { Column } from '../Stack';
 import { Touchable } from '../Touchable';
-import { getRiderName } from './getRiderName';
-import { useToday } from '../../hooks/useClockValue';
 
 function listSubtitleParts({ kind, publishedAt, author, session, post }, t, formatters) {
   const { formatRelativeDate, formatTime } = formatters;

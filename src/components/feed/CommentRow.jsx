@@ -9,12 +9,12 @@ import { createThemedStyles } from '../../theme';
 import { AppText } from '../AppText';
 import { UserAvatar } from '../Avatar';
 import { useConfirmation } from '../overlays/ConfirmationDialog';
+import { MenuButton } from '../overlays/MenuButton';
 import { useToast } from '../overlays/Toast';
 import { useSafetyActions } from '../people/useSafetyActions';
+import { getRiderName } from '../riders/getRiderName';
 import { Column, Row } from '../Stack';
 import { Touchable } from '../Touchable';
-import { getRiderName } from './getRiderName';
-import { MenuButton } from '../overlays/MenuButton';
 
 const AVATAR_SIZE = 34;
 

@@ -9,9 +9,9 @@ import { createThemedStyles } from '../../theme';
 import { AppText } from '../AppText';
 import { UserAvatar } from '../Avatar';
 import { Icon } from '../Icon';
+import { getRiderName } from '../riders/getRiderName';
 import { Column, Row } from '../Stack';
 import { Touchable } from '../Touchable';
-import { getRiderName } from './getRiderName';
 
 const MAX_AVATAR_COUNT = 3;
 

@@ -11,9 +11,9 @@ import { ChipRow } from '../ChipPicker';
 import { ChoiceChip } from '../ChoiceChip';
 import { EventLink } from '../events/EventLink';
 import { PhotoGrid } from '../photos/PhotoGrid';
+import { getRiderName } from '../riders/getRiderName';
 import { Column } from '../Stack';
 import { Touchable } from '../Touchable';
-import { getRiderName } from './getRiderName';
 
 const MAX_LINE_COUNT = 6;
 

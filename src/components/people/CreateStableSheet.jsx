@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import fieldLimits from '../../data/fieldLimits.json';
 import { useCreateStable } from '../../data/stables/hooks';
 import { capitalizeText } from '../../i18n/createFormatters';
+import { FormSheet } from '../forms/FormSheet';
 import { FormTextField } from '../forms/FormTextField';
 import { buildTextRules } from '../forms/validationRules';
-import { FormSheet } from './FormSheet';
 
 /** Adds a stable, starting from the text that the search did not find, and calls `onCreate`. */
 export function CreateStableSheet({ searchText, onCreate, onClose }) {

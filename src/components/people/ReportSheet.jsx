@@ -7,12 +7,12 @@ import { View } from 'react-native';
 import fieldLimits from '../../data/fieldLimits.json';
 import { useCreateReport } from '../../data/safety/hooks';
 import { Banner } from '../Banner';
+import { FormSheet } from '../forms/FormSheet';
 import { FormTextField } from '../forms/FormTextField';
 import { buildTextRules } from '../forms/validationRules';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
 import { useToast } from '../overlays/Toast';
-import { FormSheet } from './FormSheet';
 
 const REASONS = ['harassment', 'inappropriate', 'animal_welfare', 'spam', 'other'];
 

@@ -7,7 +7,7 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { Button } from '../Button';
 import { SearchField } from '../forms/SearchField';
 import { BottomSheet } from '../overlays/BottomSheet';
-import { SheetSearchResults } from '../riders/SheetSearchResults';
+import { SheetList } from '../overlays/SheetList';
 import { CreateStableSheet } from './CreateStableSheet';
 import { NoStableState } from './NoStableState';
 import { StableRow } from './StableRow';
@@ -50,7 +50,7 @@ export function StablePickerSheet({ title, excludedIds, onSelect, onClose }) {
         value={searchText}
         onChangeText={setSearchText}
       />
-      <SheetSearchResults
+      <SheetList
         query={query}
         excludedIds={excludedIds}
         emptyState={<NoStableState />}

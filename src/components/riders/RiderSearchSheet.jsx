@@ -11,8 +11,8 @@ import { SearchField } from '../forms/SearchField';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
 import { BottomSheet } from '../overlays/BottomSheet';
+import { SheetList } from '../overlays/SheetList';
 import { NoRiderState } from './NoRiderState';
-import { SheetSearchResults } from './SheetSearchResults';
 
 function RiderOption({ rider, isSelected, ...props }) {
   const checkboxProps = isSelected !== undefined && {
@@ -67,7 +67,7 @@ export function RiderSearchSheet({
         value={searchText}
         onChangeText={setSearchText}
       />
-      <SheetSearchResults
+      <SheetList
         query={query}
         excludedIds={excludedIds}
         emptyState={<NoRiderState searchText={debouncedText} />}

@@ -1,8 +1,8 @@
 import { useUserRuntime } from '../../runtime/contexts';
-import { useListedItemOptions } from '../events/useListedItemOptions';
 import { PERSISTED_QUERY_OPTIONS } from '../queryCache';
 import { useApiMutation, useApiQuery, usePagedQuery } from '../queryHooks';
 import { queryKeys } from '../queryKeys';
+import { useListedItemOptions } from '../useListedItemOptions';
 import {
   confirmTag,
   declineTag,

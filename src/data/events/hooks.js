@@ -1,6 +1,7 @@
 import { PERSISTED_QUERY_OPTIONS } from '../queryCache';
 import { useApiMutation, useApiQuery, usePagedQuery } from '../queryHooks';
 import { queryKeys } from '../queryKeys';
+import { useListedItemOptions } from '../useListedItemOptions';
 import {
   cancelEvent,
   createSignup,
@@ -10,7 +11,6 @@ import {
   listParticipants,
   saveEvent,
 } from './endpoints';
-import { useListedItemOptions } from './useListedItemOptions';
 
 // Posts show the event that they link.
 const EDIT_KEYS = [queryKeys.events, queryKeys.feed];

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { EditorLayout } from '../../components/events/EditorLayout';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { buildNumberRules, buildTextRules } from '../../components/forms/validationRules';
 import { RecordBoundary } from '../../components/RecordBoundary';
@@ -52,7 +52,7 @@ function ChallengeForm({ challenge }) {
   );
 
   return (
-    <EditorLayout
+    <FormScreen
       title={t(challenge ? 'common.edit' : 'challenges.form.newTitle')}
       submitLabel={t(challenge ? 'common.save' : 'challenges.create')}
       mutation={saveChallenge}
@@ -83,7 +83,7 @@ function ChallengeForm({ challenge }) {
         placeholder={t('challenges.form.descriptionPlaceholder')}
         rules={buildTextRules(t, LIMITS.description)}
       />
-    </EditorLayout>
+    </FormScreen>
   );
 }
 

@@ -7,7 +7,7 @@ import { SearchField } from '../../components/forms/SearchField';
 import { HorseAvatar } from '../../components/horses/HorseAvatar';
 import { ListRow } from '../../components/ListRow';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
-import { SheetSearchResults } from '../../components/riders/SheetSearchResults';
+import { SheetList } from '../../components/overlays/SheetList';
 import { useHorseSearch } from '../../data/people/hooks';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 
@@ -22,7 +22,7 @@ export function HorseSearchSheet({ onSelect, onClose }) {
         value={searchText}
         onChangeText={setSearchText}
       />
-      <SheetSearchResults
+      <SheetList
         query={query}
         emptyState={
           <EmptyState

@@ -10,11 +10,11 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { WatermarkCard } from '../../components/challenges/WatermarkCard';
 import { FormError } from '../../components/forms/FormError';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { WatermarkCard } from '../../components/WatermarkCard';
 import { useDataExport } from '../../data/privacy/hooks';
 
 const ICONS_BY_PART = { sessions: tableIcon, rides: routeIcon, photos: photosIcon, data: jsonIcon };

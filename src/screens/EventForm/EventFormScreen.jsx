@@ -3,8 +3,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
-import { EditorLayout } from '../../components/events/EditorLayout';
 import { EVENT_ICONS } from '../../components/events/eventIcons';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { buildTextRules } from '../../components/forms/validationRules';
 import { RecordBoundary } from '../../components/RecordBoundary';
@@ -47,7 +47,7 @@ function EventForm({ event }) {
   );
 
   return (
-    <EditorLayout
+    <FormScreen
       title={t(event ? 'common.edit' : 'events.form.newTitle')}
       submitLabel={t(event ? 'common.save' : 'events.create')}
       mutation={saveEvent}
@@ -87,7 +87,7 @@ function EventForm({ event }) {
         rules={buildTextRules(t, LIMITS.description)}
       />
       <Banner tone="accent" message={t(event ? 'events.form.editNote' : 'events.form.newNote')} />
-    </EditorLayout>
+    </FormScreen>
   );
 }
 

@@ -2,11 +2,11 @@ import commentIcon from '@iconify-icons/mdi/comment-outline';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CommentRow } from '../../components/feed/CommentRow';
 import { IconBadge } from '../../components/IconBadge';
 import { RowsSkeleton } from '../../components/LoadingSkeleton';
+import { NextPageButton } from '../../components/NextPageButton';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Column, Row } from '../../components/Stack';
@@ -22,15 +22,7 @@ export function CommentList({ itemId, onLayout }) {
       <QueryBoundary query={query} skeleton={<RowsSkeleton rowCount={2} />}>
         {comments => (
           <Card onLayout={onLayout}>
-            {query.hasNextPage ? (
-              <Button
-                variant="plain"
-                size="small"
-                label={t('feed.comments.showEarlier')}
-                isBusy={query.isFetchingNextPage}
-                onPress={query.fetchNextPage}
-              />
-            ) : null}
+            <NextPageButton query={query} label={t('feed.comments.showEarlier')} />
             {comments.map(comment => (
               <CommentRow key={comment.id} itemId={itemId} comment={comment} />
             ))}

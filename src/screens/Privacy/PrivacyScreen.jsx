@@ -9,11 +9,11 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { WatermarkCard } from '../../components/challenges/WatermarkCard';
 import { IconBadge } from '../../components/IconBadge';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Column, Row } from '../../components/Stack';
+import { WatermarkCard } from '../../components/WatermarkCard';
 import { useServices } from '../../runtime/contexts';
 
 const ICONS_BY_TOPIC = {

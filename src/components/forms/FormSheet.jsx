@@ -1,7 +1,7 @@
 import { Button } from '../Button';
-import { FormError } from '../forms/FormError';
-import { useDiscardConfirmation } from '../forms/useDiscardGuard';
 import { BottomSheet } from '../overlays/BottomSheet';
+import { FormError } from './FormError';
+import { useDiscardConfirmation } from './useDiscardGuard';
 
 /** A sheet whose form is sent by `mutation`. It asks before closing while `isDirty`. */
 export function FormSheet({ submitLabel, mutation, isDirty, onSubmit, onClose, ...props }) {

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { createThemedStyles } from '../../theme';
-import { Card } from '../Card';
-import { Icon } from '../Icon';
+import { createThemedStyles } from '../theme';
+import { Card } from './Card';
+import { Icon } from './Icon';
 
 /** An accent hero card with a large faint `icon` behind its content. */
 export function WatermarkCard({ icon, children, ...props }) {

@@ -1,4 +1,4 @@
-import { useUserRuntime } from '../../runtime/contexts';
+import { useUserRuntime } from '../runtime/contexts';
 
 /** Query options that start a detail query from its row in a cached list under `queryKey`. */
 export function useListedItemOptions(queryKey, itemId) {

@@ -1,13 +1,20 @@
 import { Button } from '../Button';
-import { FormError } from '../forms/FormError';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
+import { FormError } from './FormError';
 
-/** The frame of the event and challenge editors. The footer shows the state of `mutation`. */
-export function EditorLayout({ title, submitLabel, mutation, onSubmit, children }) {
+/** A screen whose form is sent by `mutation`. The footer shows its progress and error. */
+export function FormScreen({
+  title,
+  dismissal = 'close',
+  submitLabel,
+  mutation,
+  onSubmit,
+  children,
+}) {
   return (
     <Screen
-      header={<ScreenHeader title={title} dismissal="close" />}
+      header={<ScreenHeader title={title} dismissal={dismissal} />}
       footer={
         <>
           <FormError error={mutation.error} />
