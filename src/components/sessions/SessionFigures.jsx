@@ -4,19 +4,28 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles } from '../../theme';
 import { Metric } from '../Metric';
 import { Row } from '../Stack';
+import { formatDurationMetric } from './formatDurationMetric';
 
 /** Distance, time and mean speed as `{label, value}`. A session without distance has only its time. */
 export function useSessionFigures({ distanceM, durationS, source }) {
   const { t } = useTranslation();
   const { formatElapsedTime, formatKilometres, formatSpeed } = useFormatters();
-  const isManual = source === 'manual';
-  const hasDistance = distanceM > 0;
-  const figures = [
-    hasDistance && ['distance', formatKilometres(distanceM, distanceM < 1000 ? 2 : 1)],
-    isManual ? ['minutes', Math.round(durationS / 60)] : ['time', formatElapsedTime(durationS)],
-    hasDistance && ['meanSpeed', formatSpeed(distanceM / durationS)],
-  ].filter(Boolean);
-  return figures.map(([name, value]) => ({ label: t(`sessions.figures.${name}`), value }));
+  const { value, unit } = formatDurationMetric(durationS);
+  const timeFigure =
+    source === 'manual'
+      ? { label: t('sessions.figures.duration', { unit: t(`common.units.${unit}`) }), value }
+      : { label: t('sessions.figures.time'), value: formatElapsedTime(durationS) };
+  if (distanceM === 0) {
+    return [timeFigure];
+  }
+  return [
+    {
+      label: t('sessions.figures.distance'),
+      value: formatKilometres(distanceM, distanceM < 1000 ? 2 : 1),
+    },
+    timeFigure,
+    { label: t('sessions.figures.meanSpeed'), value: formatSpeed(distanceM / durationS) },
+  ];
 }
 
 export function SessionFigures({ session, size = 'card' }) {

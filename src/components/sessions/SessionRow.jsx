@@ -13,6 +13,7 @@ import { Icon } from '../Icon';
 import { LoadingSkeleton, SkeletonBlock } from '../LoadingSkeleton';
 import { Metric } from '../Metric';
 import { Column, Row } from '../Stack';
+import { formatDurationMetric } from './formatDurationMetric';
 import { formatSessionTitle } from './formatSessionTitle';
 import { hasRoutePreview, RoutePreview } from './RoutePreview';
 import { SESSION_TYPE_ICONS, VISIBILITY_ICONS } from './sessionIcons';
@@ -45,6 +46,7 @@ export const SessionRow = memo(function SessionRowView({
   const styles = useStyles();
   const navigation = useNavigation();
   const { formatKilometres, formatRelativeDate } = useFormatters();
+  const duration = formatDurationMetric(session.durationS);
   const subtitle = [
     capitalizeText(formatRelativeDate(session.localDate)),
     isRiderShown && session.rider.displayName,
@@ -81,11 +83,7 @@ export const SessionRow = memo(function SessionRowView({
               unit={t('common.units.km')}
             />
           ) : null}
-          <Metric
-            size="row"
-            value={Math.max(1, Math.round(session.durationS / 60))}
-            unit={t('common.units.min')}
-          />
+          <Metric size="row" value={duration.value} unit={t(`common.units.${duration.unit}`)} />
         </Row>
         {isNoteShown && session.notes ? (
           <AppText variant="secondary" numberOfLines={3}>

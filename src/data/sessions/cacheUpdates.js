@@ -6,7 +6,7 @@ import { addSessionToWeeks, removeSessionFromWeeks } from './weekTotals';
 
 const DETAIL_FIELDS = ['photoIds', 'companions', 'sections', 'programRuns'];
 
-const toSummary = session =>
+export const toSummary = session =>
   Object.fromEntries(Object.entries(session).filter(([name]) => !DETAIL_FIELDS.includes(name)));
 
 export const toVisibleTrack = track => ({ segments: track?.segments ?? [], isTrimmed: false });

@@ -53,10 +53,7 @@ export function createSessionActions({ outbox, photoStore, sessionDefaults }) {
       const routePreview = buildRoutePreview(body.track);
       const payload = { body, companions, photos, routePreview };
       await enqueueChange('createSession', { ...body, horse }, payload);
-      // Imports are private by default, which must not become the default of the next ride.
-      if (!body.isImported) {
-        sessionDefaults.rememberSession(body);
-      }
+      sessionDefaults.rememberSession(body);
       return id;
     },
 

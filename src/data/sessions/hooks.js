@@ -44,11 +44,15 @@ function findPartialSession(queryClient, sessionId) {
 
 /**
  * A `SessionDetail` with the unsent changes applied and a `syncStatus`: `synced`, `pending` or
- * `rejected`. While the server is unreachable it may be the diary's summary, with `isPartial`.
+ * `rejected`. Until the server answers it is the stored copy of a recent session. Without one, an
+ * unreachable server gives the diary's summary, with `isPartial`.
  */
 export function useSession(sessionId) {
-  const { queryClient } = useUserRuntime();
+  const { queryClient, sync } = useUserRuntime();
   const localState = useLocalState();
+  const storedSession = useStore(sync.recentSessions.store, sessions =>
+    sessions.find(({ id }) => id === sessionId),
+  );
   const isLocal = Boolean(findEntry(localState.entries, 'createSession', sessionId));
   const isDeleted = Boolean(findEntry(localState.entries, 'deleteSession', sessionId));
   const query = useApiQuery({
@@ -59,9 +63,11 @@ export function useSession(sessionId) {
   const isUnreachable = Boolean(query.failureReason) && isTransientError(query.failureReason);
   const data = useMemo(() => {
     const serverSession =
-      query.data ?? (isUnreachable ? findPartialSession(queryClient, sessionId) : undefined);
+      query.data ??
+      storedSession ??
+      (isUnreachable ? findPartialSession(queryClient, sessionId) : undefined);
     return overlaySession(sessionId, serverSession, localState);
-  }, [isUnreachable, localState, query.data, queryClient, sessionId]);
+  }, [isUnreachable, localState, query.data, queryClient, sessionId, storedSession]);
 
   if (isDeleted) {
     return { ...query, data, error: DELETED_ERROR, isPaused: false };

@@ -3,6 +3,7 @@ import { openPhotoStore } from '../../sync/openPhotoStore';
 import { startHorsePrefetch } from '../horses/startHorsePrefetch';
 import { createSessionActions } from '../sessions/createSessionActions';
 import { startDiaryPrefetch } from '../sessions/diaryQueries';
+import { openRecentSessions } from '../sessions/openRecentSessions';
 import { openSessionDefaults } from '../sessions/openSessionDefaults';
 import { outboxKinds } from './outboxKinds';
 
@@ -29,6 +30,7 @@ async function removeUnusedPhotos({ outbox, photoStore, recorder }) {
 export async function openSync({ recorder, ...core }) {
   const photoStore = await openPhotoStore(core);
   const sessionDefaults = await openSessionDefaults(core);
+  const recentSessions = await openRecentSessions(core);
   const outbox = await openOutbox({ ...core, photoStore, kinds: outboxKinds });
   await clearSavedRide({ outbox, recorder });
   await removeUnusedPhotos({ outbox, photoStore, recorder });
@@ -39,9 +41,9 @@ export async function openSync({ recorder, ...core }) {
     stopDiaryPrefetch();
     stopHorsePrefetch();
     sessionDefaults.dispose();
-    await outbox.dispose();
+    await Promise.all([outbox.dispose(), recentSessions.dispose()]);
   }
 
   const sessionActions = createSessionActions({ outbox, photoStore, sessionDefaults });
-  return { outbox, photoStore, sessionDefaults, sessionActions, dispose };
+  return { outbox, photoStore, sessionDefaults, recentSessions, sessionActions, dispose };
 }

@@ -83,6 +83,9 @@ export function SessionContent({ query }) {
         {trackQuery.data && !hasRoute && !isTrimmed && session.source === 'gps' ? (
           <Banner tone="accent" message={t('sessions.detail.noTrack')} />
         ) : null}
+        {session.isPartial && session.source === 'gps' ? (
+          <Banner tone="accent" message={t('sessions.detail.partial')} />
+        ) : null}
         <SessionNotesCard session={session} isAuthor={isAuthor} />
         <PhotoGrid photos={session.photos} />
         <SessionEngagement sessionId={session.id} />
