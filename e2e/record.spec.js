@@ -51,7 +51,7 @@ test('a ride goes on while the rider visits other tabs', async ({ phone }) => {
   await launchWithHorse(phone);
   await startRide(phone);
 
-  await phone.pressButton('Göm ritten');
+  await phone.pressButton('Minimera ritten');
   await phone.openTab('Horses');
   await rideLegs(phone, [{ durationS: 90, speedMs: 3.5 }]);
   await phone.pressButton('Ritt pågår. Visa ritten');
