@@ -2,7 +2,12 @@ import { DEFAULT_GAIT_PROFILE } from '../src/recording/gaits';
 import { createAccount } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { createHorse } from './support/horses';
-import { chooseSessionAction, createGpsRide, getSectionRow } from './support/sessions';
+import {
+  chooseSessionAction,
+  createGpsRide,
+  getSectionRow,
+  waitUntilStored,
+} from './support/sessions';
 
 async function openSavedRide(phone, fields) {
   const account = await createAccount();
@@ -58,6 +63,22 @@ test('corrects section 2 from trot to tölt', { tag: '@acceptance-3' }, async ({
   await expect.poll(getStoredRide).toMatchObject({
     sections: ride.sections.with(1, { ...ride.sections[1], gait: 'tolt', userCorrected: true }),
   });
+});
+
+test('corrects a sent ride after a restart offline', async ({ phone }) => {
+  const { ride, getStoredRide } = await openSavedRide(phone);
+  await waitUntilStored(phone, ride);
+  await phone.setOnline(false);
+  await phone.restart();
+  await phone.openTab('Profile');
+  await phone.openLink(`sessions/${ride.id}`);
+
+  await getSectionRow(phone, 2).click();
+  await phone.chooseOption('Trav');
+  await phone.pressButton('Spara rättning');
+  await phone.setOnline(true);
+
+  await expect.poll(async () => (await getStoredRide()).sections[1].gait).toBe('trot');
 });
 
 test('scrolls to the sections from the menu', async ({ phone }) => {

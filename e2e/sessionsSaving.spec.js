@@ -1,19 +1,19 @@
 import { createAccount } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { createHorse } from './support/horses';
-import { endRide, recordRide, rideLegs } from './support/record';
+import { endRide, readRideJournal, recordRide, rideLegs } from './support/record';
 import { getSectionRow } from './support/sessions';
 
-async function launchWithHorse(phone) {
+async function launchWithDiary(phone) {
   const account = await createAccount();
   const horse = await createHorse(account);
   await phone.launch(account);
   const listSessions = async () => (await account.api.get(`/horses/${horse.id}/sessions`)).items;
-  return { horse, listSessions };
+  return { account, horse, listSessions };
 }
 
 test('shows a quick log on the horse profile', { tag: '@acceptance-1' }, async ({ phone }) => {
-  const { horse, listSessions } = await launchWithHorse(phone);
+  const { horse, listSessions } = await launchWithDiary(phone);
 
   await phone.openTab('Record');
   await phone.pressButton('Logga pass');
@@ -29,7 +29,7 @@ test('shows a quick log on the horse profile', { tag: '@acceptance-1' }, async (
 });
 
 test('saves a recorded ride and opens it', async ({ phone }) => {
-  const { listSessions } = await launchWithHorse(phone);
+  const { listSessions } = await launchWithDiary(phone);
   await recordRide(phone);
 
   await phone.fillField('Anteckning', 'Pigg och framåt.');
@@ -39,8 +39,28 @@ test('saves a recorded ride and opens it', async ({ phone }) => {
   await expect.poll(listSessions).toMatchObject([{ source: 'gps', notes: 'Pigg och framåt.' }]);
 });
 
+test('saves a ride on a horse that is added from Save ride', async ({ phone }) => {
+  const { account, horse } = await launchWithDiary(phone);
+  await recordRide(phone);
+  await phone.fillField('Anteckning', 'Pigg och framåt.');
+  await expect.poll(() => readRideJournal(phone, account.id)).toContain('Pigg och framåt.');
+  await account.api.delete(`/horses/${horse.id}`);
+  await phone.restart();
+  await phone.pressButton('Spara ritten');
+
+  await phone.pressButton('Lägg till häst');
+  await phone.fillField('Namn', 'Glói');
+  await phone.chooseOption('Valack');
+  await phone.pressButton('Spara');
+  await phone.pressButton('Spara ritt');
+
+  await expect
+    .poll(async () => (await account.api.get(`/users/${account.id}/sessions`)).items)
+    .toMatchObject([{ horse: { name: 'Glói' }, notes: 'Pigg och framåt.' }]);
+});
+
 test('keeps the draft of a ride through an app kill', async ({ phone }) => {
-  await launchWithHorse(phone);
+  await launchWithDiary(phone);
   await recordRide(phone);
   await phone.fillField('Anteckning', 'Pigg och framåt.');
   await getSectionRow(phone, 1).click();
@@ -58,7 +78,7 @@ test('keeps the draft of a ride through an app kill', async ({ phone }) => {
 });
 
 test('saves both parts of a ride that was ended by mistake', async ({ phone }) => {
-  const { listSessions } = await launchWithHorse(phone);
+  const { listSessions } = await launchWithDiary(phone);
   await recordRide(phone, [{ durationS: 120, speedMs: 3.5 }]);
 
   await phone.pressButton('Fortsätt ritten');

@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { pickPhotos, waitForPickedPhoto } from './support/photos';
-import { recordRide } from './support/record';
+import { readRideJournal, recordRide } from './support/record';
 import { launchWithHorses, logSession } from './support/sync';
 
 async function listSessionsAfterSync(phone, account) {
@@ -18,14 +18,6 @@ async function recordRideWithPhotos(phone, photoCount) {
 async function saveRide(phone) {
   await phone.pressButton('Spara ritt');
   await expect(phone.getByText('Ritten är sparad')).toBeVisible();
-}
-
-function readRideJournal(phone, account) {
-  return phone.page.evaluate(async directory => {
-    const { fileStorage } = window.preview.services;
-    const [name] = await fileStorage.listFiles(directory);
-    return fileStorage.readText(`${directory}/${name}`);
-  }, `users/${account.id}/recording`);
 }
 
 async function restartApp(phone) {
@@ -67,7 +59,7 @@ test('sends a session saved offline once after a restart', async ({ phone }) => 
 test("keeps an unsaved ride's photo through a restart", async ({ phone }) => {
   const account = await launchWithHorses(phone);
   await recordRideWithPhotos(phone, 1);
-  await expect.poll(() => readRideJournal(phone, account)).toContain('"photos":[{');
+  await expect.poll(() => readRideJournal(phone, account.id)).toContain('"photos":[{');
   await restartApp(phone);
   await phone.openLink('save-ride');
   await waitForPickedPhoto(phone, 1);

@@ -9,8 +9,11 @@ import {
   LEG_TO_CACHE,
 } from '../support/caches';
 import { expect, test } from '../support/fixtures';
+import { startProgramRide } from '../support/programs';
 import { startRide } from '../support/record';
 
+// The preview's simulated oval.
+const OVAL_POINT = { lat: 59.9213, lng: 17.5306 };
 const LONG_NAME = 'Hrafnhildur Snæfríður Þórsdóttir-Guðmundsdóttir';
 const LONG_HINT =
   'Följ stengärdsgården förbi det övergivna torpet, sväng vid den kluvna tallen och leta efter en röd plåtburk i sadelhöjd. Stäng locket ordentligt, för grävlingen har lärt sig var den står.';
@@ -135,6 +138,16 @@ test('ride past a cache', async ({ phone, captureScreen }) => {
   await phone.advanceRide({ durationS: 35 });
   await phone.getByText(t('caches.ride.gpsLost')).waitFor();
   await captureScreen('caches-ride-no-gps');
+});
+
+test('class program near a cache', async ({ phone, captureScreen }) => {
+  const { owner, follower } = await createOwnerAndFollower({ language: phone.language });
+  await createTreatCache(owner, { ...OVAL_POINT, radiusM: 500 });
+  await launchWithStoppedClock(phone, follower);
+  await phone.waitUntilCached(HINT);
+  await startProgramRide(phone, 'T1');
+  await phone.getByText(HINT).waitFor();
+  await captureScreen('caches-program-alert');
 });
 
 test('ride into two circles, with long texts', async ({ phone, captureScreen }) => {

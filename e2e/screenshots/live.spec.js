@@ -12,6 +12,20 @@ const LAST_POSITION = { lat: 59.92461, lng: 17.53982, distanceM: 6120, durationS
 
 const getShareSwitch = phone => phone.page.getByRole('switch', { name: phone.t('live.share') });
 
+/** Leaves the phone on the set-up, with sharing turned on for one contact. */
+async function launchSharingRider(phone) {
+  const { rider, contacts } = await createRiderWithContacts({
+    contactNames: ['Maja Lund'],
+    language: phone.language,
+  });
+  await phone.launch(rider);
+  await phone.openTab('Record');
+  await getShareSwitch(phone).click();
+  await toggleContact(phone, 'Maja Lund');
+  await phone.pressButton(phone.t('live.sheet.start'));
+  return { rider, contacts };
+}
+
 async function launchViewer(phone) {
   const { rider, contacts } = await createRiderWithContacts({
     riderName: LONG_NAME,
@@ -20,7 +34,7 @@ async function launchViewer(phone) {
   });
   const share = await startScriptedShare({ page: phone.page, rider, viewer: contacts[0] });
   await launchConnected(phone, contacts[0]);
-  return share;
+  return { ...share, viewer: contacts[0] };
 }
 
 test('the rider shares a ride', async ({ phone, openPhone, captureScreen }) => {
@@ -66,6 +80,23 @@ test('the rider shares a ride', async ({ phone, openPhone, captureScreen }) => {
   await captureScreen('live-rider-interrupted');
 });
 
+test('a share that waits for the watch and then for the server', async ({
+  phone,
+  captureScreen,
+}) => {
+  await launchSharingRider(phone);
+  await phone.configureSimulation({ clockRate: 0 });
+  await phone.stallRequests('/live-shares/*');
+  await phone.pressButton(phone.t('record.startFromWatch'));
+  await rideLegs(phone, [{ durationS: 3, speedMs: 0 }]);
+  await phone.getByText(phone.t('live.pill.ready')).waitFor();
+  await captureScreen('live-rider-ready');
+
+  await phone.pressButton(phone.t('record.start'));
+  await phone.getByText(phone.t('live.pill.connecting')).waitFor();
+  await captureScreen('live-rider-connecting');
+});
+
 test('the rider has no contacts', async ({ phone, captureScreen }) => {
   await launchWithHorse(phone);
   await startRide(phone);
@@ -74,16 +105,8 @@ test('the rider has no contacts', async ({ phone, captureScreen }) => {
 });
 
 test('a class program whose only viewer blocks the rider', async ({ phone, captureScreen }) => {
-  const { rider, contacts } = await createRiderWithContacts({
-    contactNames: ['Maja Lund'],
-    language: phone.language,
-  });
-  await phone.launch(rider);
-  await phone.openTab('Record');
+  const { rider, contacts } = await launchSharingRider(phone);
   await phone.chooseOption(phone.t('record.setup.modes.program'));
-  await getShareSwitch(phone).click();
-  await toggleContact(phone, 'Maja Lund');
-  await phone.pressButton(phone.t('live.sheet.start'));
   await startRide(phone);
   await phone.getByText(phone.t('live.pill.live')).waitFor();
   await captureScreen('live-rider-program');
@@ -144,6 +167,38 @@ test('the states of a ride', async ({ phone, captureScreen }) => {
   await endShare('rideEnded');
   await phone.pressButton(t('notifications.closeBanner'));
   await captureScreen('live-view-ended');
+});
+
+test('a viewer whose phone refuses notifications', async ({ phone, captureScreen }) => {
+  const { sessionId, sendPosition } = await launchViewer(phone);
+  await sendPosition(LAST_POSITION);
+  await phone.page.evaluate(() => window.preview.services.localNotifications.setPermitted(false));
+  await phone.openLink(`live/${sessionId}`);
+  await phone.getByText(phone.t('notifications.settings.denied')).scrollIntoViewIfNeeded();
+  await captureScreen('live-view-permission');
+});
+
+test('a viewer who has turned live alerts off', async ({ phone, captureScreen }) => {
+  const { sessionId, sendPosition, viewer } = await launchViewer(phone);
+  await viewer.api.put('/me/notification-settings/liveRides', { isEnabled: false });
+  await launchConnected(phone, viewer);
+  await sendPosition(LAST_POSITION);
+  await phone.openLink(`live/${sessionId}`);
+  await phone.getByText(phone.t('live.view.alertsOff')).scrollIntoViewIfNeeded();
+  await captureScreen('live-view-alerts-off');
+});
+
+test('a ride that has gone silent, in the feed', async ({ phone, captureScreen }) => {
+  await phone.page.route(`${API_URL}/live-shares`, async route => {
+    const response = await route.fetch();
+    const { items } = await response.json();
+    const json = { items: items.map(share => ({ ...share, alert: 'silence' })) };
+    await route.fulfill({ response, json });
+  });
+  await launchViewer(phone);
+  await phone.getByText(phone.t('live.strip.silence')).waitFor();
+  await captureScreen('live-strip-silence');
+  await phone.page.unrouteAll({ behavior: 'wait' });
 });
 
 test('a ride that cannot be shown', async ({ phone, captureScreen }) => {

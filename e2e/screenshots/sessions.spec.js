@@ -1,6 +1,6 @@
 import { createAccount, signInToDemoAccount } from '../support/accounts';
 import { test } from '../support/fixtures';
-import { createHorse } from '../support/horses';
+import { addHorseMember, createHorse } from '../support/horses';
 import {
   chooseSessionAction,
   createGpsRide,
@@ -119,9 +119,22 @@ test('track that fails to load', async ({ phone, captureScreen }) => {
   await captureScreen('sessions-detail-track-error');
 });
 
+test("fellow rider's ride offline", async ({ phone, captureScreen }) => {
+  const [owner, member] = await Promise.all([createAccount(), createAccount()]);
+  const horse = await createHorse(owner);
+  await addHorseMember({ owner, horse, member, role: 'rider' });
+  const ride = await createGpsRide(member, { horseId: horse.id, legs: VARIED_LEGS });
+  await phone.launch(owner);
+  await phone.waitUntilCached(ride.id);
+  await phone.setOnline(false);
+  await phone.openLink(`sessions/${ride.id}`);
+  await phone.getByText(phone.t('sessions.detail.partial')).scrollIntoViewIfNeeded();
+  await captureScreen('sessions-detail-partial');
+});
+
 test('missing, failing and loading session', async ({ phone, captureScreen }) => {
-  const { account, path } = await arrangeSession(createManualSession);
-  await openSession(phone, { account, path: `sessions/${UNKNOWN_ID}` });
+  const { path } = await arrangeSession(createManualSession, { visibility: 'public' });
+  await openSession(phone, { account: await createAccount(), path: `sessions/${UNKNOWN_ID}` });
   await phone.getByText(phone.t('common.errorStates.notFound.title')).waitFor();
   await captureScreen('sessions-detail-removed');
 

@@ -41,6 +41,13 @@ test('rejected session', async ({ phone, captureScreen }) => {
     route.fulfill({ status: 404, json: NOT_FOUND_ERROR }),
   );
   await logSession(phone);
+  await phone.openTab('Profile');
+  await phone.getByText(phone.t('sessions.quickLog.saved')).waitFor({ state: 'hidden' });
+  await phone
+    .getByText(phone.t('sessions.syncStatus.rejected'))
+    .evaluate(mark => mark.scrollIntoView({ block: 'center' }));
+  await captureScreen('sync-rejected-diary-row');
+
   await openSyncQueue(phone, 'sync.statuses.rejected');
   await captureScreen('sync-rejected');
 

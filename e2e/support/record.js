@@ -43,17 +43,21 @@ export const setLocationPermission = (phone, permission) =>
     permission,
   );
 
+export const readRideJournal = (phone, userId) =>
+  phone.page.evaluate(
+    async directory => {
+      const { fileStorage } = window.preview.services;
+      const [name] = await fileStorage.listFiles(directory);
+      return fileStorage.readText(`${directory}/${name}`);
+    },
+    getUserStoragePath(userId, 'recording'),
+  );
+
 /** `rideLegs` outruns the disk, so wait for this before killing the app. */
 export async function waitUntilJournaled(phone, { userId, durationS }) {
-  const readLastEventTimeMs = () =>
-    phone.page.evaluate(
-      async directory => {
-        const { fileStorage } = window.preview.services;
-        const [name] = await fileStorage.listFiles(directory);
-        const text = await fileStorage.readText(`${directory}/${name}`);
-        return JSON.parse(text.trim().split('\n').at(-1)).timeMs;
-      },
-      getUserStoragePath(userId, 'recording'),
-    );
+  async function readLastEventTimeMs() {
+    const text = await readRideJournal(phone, userId);
+    return JSON.parse(text.trim().split('\n').at(-1)).timeMs;
+  }
   await expect.poll(readLastEventTimeMs).toBeGreaterThanOrEqual(durationS * 1000);
 }

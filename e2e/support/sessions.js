@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { createRideSimulator } from '../../dev/simulation/rideSimulator';
 import { measureFixSegments } from '../../src/recording/measurement';
+import { getUserStoragePath } from '../../src/runtime/userStorage';
+import { expect } from './fixtures';
 
 const DEFAULT_LEGS = [
   { durationS: 300, speedMs: 1.5 },
@@ -73,3 +75,14 @@ export const scrollToHeading = (phone, titleKey) =>
   phone
     .getByRole('heading', phone.t(titleKey))
     .evaluate(heading => heading.scrollIntoView({ block: 'center' }));
+
+/** Waits until the phone has stored the diary row and the details of its rider's `session`. */
+export async function waitUntilStored(phone, session) {
+  const readFile = () =>
+    phone.page.evaluate(
+      path => window.preview.services.fileStorage.readText(path),
+      getUserStoragePath(session.rider.id, 'recentSessions.json'),
+    );
+  await expect.poll(readFile).toEqual(expect.stringContaining(session.id));
+  await phone.waitUntilCached(session.id);
+}
