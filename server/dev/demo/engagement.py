@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 
 from dev.demo.community import Community
+from dev.demo.daytime import move_to_daytime
 from hovtakt.context import Context
 from hovtakt.engagement.comments import create_comment
 from hovtakt.engagement.likes import set_like
@@ -47,7 +48,8 @@ async def seed_engagement(context: Context, community: Community) -> None:
         )
         for item in items.all():
             delay = min(context.now - item.published_at, timedelta(hours=10)) * random.random()
-            reaction_context = replace(context, now=item.published_at + delay)
+            reacted_at = max(item.published_at, move_to_daytime(item.published_at + delay))
+            reaction_context = replace(context, now=reacted_at)
             if random.random() < LIKE_PROBABILITY:
                 await set_like(reaction_context, user=rider, item_id=item.id, is_liked=True)
             texts = unused_texts.setdefault(item.id, list(COMMENTS[item.kind]))

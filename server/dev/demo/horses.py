@@ -1,8 +1,8 @@
 from dataclasses import dataclass, field
 from datetime import timedelta
-from uuid import UUID
 
 from dev.demo.community import Community
+from dev.demo.ids import build_demo_id
 from dev.demo.riders import DEMO_TIME_ZONE
 from hovtakt.context import Context
 from hovtakt.dates import get_local_date
@@ -92,8 +92,7 @@ async def seed_horses(context: Context, community: Community) -> None:
     for index, (key, horse) in enumerate(HORSES.items()):
         created_at = context.now - timedelta(days=170 - index)
         community.horses[key] = Horse(
-            # The app picks a landscape by id, and consecutive ids get different ones.
-            id=UUID(f"4057a200-0000-4000-8000-{index:012}"),
+            id=build_demo_id("4057a200", index),
             name=horse.name,
             sex=horse.sex,
             birth_year=int(horse.registry_id[2:6]),

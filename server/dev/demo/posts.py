@@ -6,6 +6,7 @@ from uuid import uuid4
 from sqlalchemy import select
 
 from dev.demo.community import Community
+from dev.demo.daytime import move_to_daytime
 from dev.demo.landscapes import upload_landscape
 from hovtakt.context import Context
 from hovtakt.events.models import Event
@@ -74,5 +75,5 @@ async def seed_posts(context: Context, community: Community) -> None:
             tagged_horse_ids=[community.horses[key].id for key in post.horse_keys],
             event_id=next_event_id if post.has_event else None,
         )
-        posted_at = context.now - timedelta(hours=post.age_hours)
+        posted_at = move_to_daytime(context.now - timedelta(hours=post.age_hours))
         await save_post(replace(context, now=posted_at), user=author, post_id=uuid4(), body=body)

@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 from dev.demo.community import Community
+from dev.demo.ids import build_demo_id
 from hovtakt.auth.passwords import hash_password
 from hovtakt.context import Context
 from hovtakt.users.models import Language, User
@@ -23,8 +24,9 @@ RIDERS = {
 
 async def seed_riders(context: Context, community: Community) -> None:
     password_hash = await hash_password(DEMO_PASSWORD)
-    for key, (display_name, stable_key) in RIDERS.items():
+    for index, (key, (display_name, stable_key)) in enumerate(RIDERS.items()):
         community.riders[key] = User(
+            id=build_demo_id("41de4000", index),
             email=f"{key}@example.com",
             email_verified_at=context.now,
             password_hash=password_hash,

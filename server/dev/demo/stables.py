@@ -2,6 +2,7 @@ from datetime import timedelta
 from typing import NamedTuple
 
 from dev.demo.community import Community
+from dev.demo.ids import build_demo_id
 from hovtakt.context import Context
 from hovtakt.geometry import Coordinate
 from hovtakt.stables.models import Stable
@@ -22,8 +23,11 @@ STABLES = {
 
 async def seed_stables(context: Context, community: Community) -> None:
     created_at = context.now - timedelta(days=200)
-    for key, stable in STABLES.items():
+    for index, (key, stable) in enumerate(STABLES.items()):
         community.stables[key] = Stable(
-            name=stable.name, region=stable.region, created_at=created_at
+            id=build_demo_id("57ab1e00", index),
+            name=stable.name,
+            region=stable.region,
+            created_at=created_at,
         )
     context.db_session.add_all(community.stables.values())
