@@ -19,10 +19,12 @@ class LocalStudbook:
         self.body = json.dumps(HORSE_REPLY)
         self.is_stalled = False
         self.request_lines = []
+        self.request_received = asyncio.Event()
 
     async def handle_connection(self, reader, writer):
         request = await reader.readuntil(b"\r\n\r\n")
         self.request_lines.append(request.decode().splitlines()[0])
+        self.request_received.set()
         writer.write(f"HTTP/1.1 {self.status} \r\nConnection: close\r\n\r\n{self.body}".encode())
         if self.is_stalled:
             await reader.read()
@@ -111,3 +113,13 @@ async def test_unreachable_studbook_returns_503(client, studbook_server):
 @pytest.mark.parametrize("gateway_options", [{"base_url": None}])
 async def test_unset_address_has_its_own_error_code(client):
     assert get_error(await import_horse(client)) == (503, "studbook_not_configured")
+
+
+async def test_lookup_holds_no_database_connection(client, engine, studbook):
+    lookup = asyncio.create_task(import_horse(client))
+    await studbook.request_received.wait()
+
+    connection_count = engine.pool.checkedout()
+
+    await lookup
+    assert connection_count == 0
