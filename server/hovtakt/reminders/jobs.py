@@ -20,7 +20,7 @@ async def send_due_reminders(resources: Resources) -> None:
                 await send_daily_reminders(context, user=user)
         except Exception:
             # The next run retries this user, who must not block the remaining ones.
-            logger.exception("Sending reminders to user %s failed", user.id)
+            logger.exception("Sending reminders failed", extra={"userId": user.id})
 
 
 async def _list_due_users(context: Context) -> list[User]:

@@ -23,6 +23,9 @@ async def list_upcoming_reminders(context: Context, *, user: User) -> ReminderLi
 async def send_daily_reminders(context: Context, *, user: User) -> None:
     """Send today's reminders, unless an earlier or a concurrent transaction has."""
     local_date = get_local_date(context.now, user.time_zone)
+    # A run that starts just before midnight can reach the user on the next date.
+    if context.now < get_fire_time(local_date, user.time_zone):
+        return
     if not await queries.claim_run(context.db_session, user_id=user.id, local_date=local_date):
         return
     for reminder in await _list_reminders(context, user, day_count=1):

@@ -4,6 +4,7 @@ from datetime import date, datetime
 import pytest
 
 from hovtakt.reminders.jobs import send_due_reminders
+from hovtakt.reminders.service import send_daily_reminders
 from tests.api_client import list_item_values
 from tests.factories.horses import add_member, create_horse
 from tests.factories.plans import post_tick, save_plan_item
@@ -138,3 +139,15 @@ async def test_shoeing_reminder_is_sent_three_days_before(db_session, user, gate
     await run_job("2027-02-16T08:00+01:00")
 
     assert list_sent_bodies(gateways, user) == ["Hrafna ska skos om 3 dagar."]
+
+
+async def test_run_that_passes_midnight_does_not_send_the_next_days_reminder(
+    client, user, horse, resources, clock, gateways
+):
+    await save_plan_item(client, horse, day=FRIDAY)
+    clock.now = datetime.fromisoformat("2027-01-15T00:00+01:00")
+
+    async with resources.open_context() as context:
+        await send_daily_reminders(context, user=user)
+
+    assert list_sent_bodies(gateways, user) == []
