@@ -8,6 +8,7 @@ from hovtakt.context import Context
 from hovtakt.follows.service import lock_user_pair, remove_follower
 from hovtakt.live_shares.viewers import remove_mutual_viewers
 from hovtakt.pagination import Page, PageRequest, fetch_page
+from hovtakt.posts.queries import delete_tags
 from hovtakt.users.models import User
 from hovtakt.users.queries import USER_NAME_KEYSET, USER_SUMMARY_OPTIONS
 from hovtakt.users.schemas import UserSummary
@@ -21,8 +22,9 @@ async def block_user(context: Context, *, user: User, blocked_id: UUID) -> None:
         return
     await require_visible_user(context, user=user, user_id=blocked_id)
     context.db_session.add(Block(blocker_id=user.id, blocked_id=blocked_id, created_at=context.now))
-    await remove_follower(context, rider_id=user.id, follower_id=blocked_id)
-    await remove_follower(context, rider_id=blocked_id, follower_id=user.id)
+    for rider_id, other_id in [(user.id, blocked_id), (blocked_id, user.id)]:
+        await remove_follower(context, rider_id=rider_id, follower_id=other_id)
+        await delete_tags(context.db_session, author_id=other_id, rider_id=rider_id)
     await remove_mutual_viewers(context, user_id=user.id, other_user_id=blocked_id)
 
 

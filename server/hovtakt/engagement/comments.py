@@ -86,6 +86,7 @@ async def delete_comment(context: Context, *, user: User, comment_id: UUID) -> N
 
 async def remove_comment(context: Context, *, comment_id: UUID) -> None:
     """Delete a comment and its notifications without a permission check."""
+    await lock_id(context.db_session, comment_id)
     if comment := await queries.delete_comment(context.db_session, comment_id=comment_id):
         await withdraw_notifications(context, key=_build_key(comment))
 

@@ -94,6 +94,22 @@ async def restore_withdrawn(
     )
 
 
+async def update_texts(
+    db_session: AsyncSession,
+    *,
+    key: str,
+    user_ids: Collection[UUID],
+    texts: dict[Language, NotificationText],
+) -> None:
+    await db_session.execute(
+        update(Notification)
+        .where(
+            Notification.key == key, Notification.user_id.in_(user_ids), ~Notification.is_withdrawn
+        )
+        .values(texts=texts)
+    )
+
+
 async def mark_withdrawn(
     db_session: AsyncSession, *, key: str, user_ids: Collection[UUID] | None
 ) -> Sequence[Notification]:

@@ -1,4 +1,4 @@
-from hovtakt.auth.dependencies import BearerToken, CurrentUser, create_authenticated_router
+from hovtakt.auth.dependencies import AuthSessionId, CurrentUser, create_authenticated_router
 from hovtakt.dependencies import PathId, RequestContext
 from hovtakt.notifications import service
 from hovtakt.notifications.kinds import NotificationCategory
@@ -65,9 +65,7 @@ async def update_notification_setting(
 
 @router.put("/me/push-token", status_code=204)
 async def register_push_token(
-    context: RequestContext, token: BearerToken, body: PushTokenRegistration
+    context: RequestContext, auth_session_id: AuthSessionId, body: PushTokenRegistration
 ) -> None:
     """Set the push token of the calling device."""
-    await service.register_push_token(
-        context, access_token=token.credentials, push_token=body.token
-    )
+    await service.register_push_token(context, auth_session_id=auth_session_id, token=body.token)

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from hovtakt.context import Context
 from hovtakt.notifications import queries
-from hovtakt.notifications.kinds import NotificationKind, TemplateParams
+from hovtakt.notifications.kinds import NotificationKind, NotificationText, TemplateParams
 from hovtakt.notifications.schemas import WithdrawalMessage
 from hovtakt.notifications.serializers import serialize_push_message
 from hovtakt.realtime.publishing import Delivery, publish_messages
@@ -38,9 +38,7 @@ async def send_notification(
     if not recipient_ids:
         return
 
-    if actor:
-        params = {**params, "actor": actor.display_name or UNNAMED_ACTOR}
-    texts = {language: kind.render_text(language, params) for language in Language}
+    texts = _render_texts(kind, params, actor)
     await queries.restore_withdrawn(
         db_session, key=key, user_ids=recipient_ids, actor_id=actor_id, texts=texts
     )
@@ -60,6 +58,21 @@ async def send_notification(
     )
 
 
+async def update_notification_texts(
+    context: Context,
+    *,
+    kind: NotificationKind,
+    user_ids: Collection[UUID],
+    key: str,
+    params: TemplateParams,
+    actor: User,
+) -> None:
+    """Replace the texts of those of `user_ids` who have `key` listed. Alerts nobody."""
+    await queries.update_texts(
+        context.db_session, key=key, user_ids=user_ids, texts=_render_texts(kind, params, actor)
+    )
+
+
 async def withdraw_notifications(
     context: Context, *, key: str, user_ids: Collection[UUID] | None = None
 ) -> None:
@@ -69,3 +82,11 @@ async def withdraw_notifications(
         context.db_session,
         [Delivery(user_ids=[row.user_id], message=WithdrawalMessage(key=row.key)) for row in rows],
     )
+
+
+def _render_texts(
+    kind: NotificationKind, params: TemplateParams, actor: User | None
+) -> dict[Language, NotificationText]:
+    if actor:
+        params = {**params, "actor": actor.display_name or UNNAMED_ACTOR}
+    return {language: kind.render_text(language, params) for language in Language}

@@ -2,7 +2,6 @@ from datetime import datetime
 from functools import partial
 from uuid import UUID
 
-from hovtakt.auth.tokens import decode_access_token
 from hovtakt.context import Context
 from hovtakt.notifications import queries
 from hovtakt.notifications.kinds import NotificationCategory
@@ -55,9 +54,7 @@ async def update_setting(
     return await get_settings(context, user=user)
 
 
-async def register_push_token(context: Context, *, access_token: str, push_token: str) -> None:
+async def register_push_token(context: Context, *, auth_session_id: UUID, token: str) -> None:
     await context.gateways.push.register(
-        context.db_session,
-        auth_session_id=decode_access_token(context, access_token),
-        token=push_token,
+        context.db_session, auth_session_id=auth_session_id, token=token
     )

@@ -3,7 +3,11 @@ from uuid import UUID
 from hovtakt.context import Context
 from hovtakt.feed.notifications import build_item_key, build_item_kind
 from hovtakt.feed.owners import find_horse_owner_ids
-from hovtakt.notifications.sending import send_notification, withdraw_notifications
+from hovtakt.notifications.sending import (
+    send_notification,
+    update_notification_texts,
+    withdraw_notifications,
+)
 from hovtakt.posts.models import Post, PostTag
 from hovtakt.users.models import User
 
@@ -25,15 +29,22 @@ async def update_tag_notifications(
     """Notify each tagged rider, and each owner of a tagged horse, once per post."""
     key = build_item_key(post.id, "tag")
     recipient_ids = await _find_recipient_ids(context, post.tags)
-    if untagged_ids := await _find_recipient_ids(context, previous_tags) - recipient_ids:
+    previous_ids = await _find_recipient_ids(context, previous_tags)
+    if untagged_ids := previous_ids - recipient_ids:
         await withdraw_notifications(context, key=key, user_ids=untagged_ids)
 
     rider_ids = _get_rider_ids(post.tags)
     params = {"item_id": post.id, "text": post.text}
     for kind, user_ids in [(_RIDER_TAG, rider_ids), (_HORSE_TAG, recipient_ids - rider_ids)]:
-        await send_notification(
-            context, kind=kind, user_ids=user_ids, key=key, params=params, actor=author
-        )
+        if added_ids := user_ids - previous_ids:
+            await send_notification(
+                context, kind=kind, user_ids=added_ids, key=key, params=params, actor=author
+            )
+        # Keys expire, so sending to these would alert them again when an old post is edited.
+        if kept_ids := user_ids & previous_ids:
+            await update_notification_texts(
+                context, kind=kind, user_ids=kept_ids, key=key, params=params, actor=author
+            )
 
 
 def _get_rider_ids(tags: list[PostTag]) -> set[UUID]:

@@ -3,6 +3,7 @@ from uuid import UUID
 from hovtakt.context import Context
 from hovtakt.database import lock_id
 from hovtakt.errors import ApiError, ForbiddenError
+from hovtakt.events.queries import find_event
 from hovtakt.feed.models import FeedItemKind
 from hovtakt.feed.publishing import publish_item, withdraw_item
 from hovtakt.feed.service import require_visible_item
@@ -25,7 +26,7 @@ async def save_post(context: Context, *, user: User, post_id: UUID, body: PostIn
     """Create the post with `post_id`, or replace its content."""
     db_session = context.db_session
     stored_post = await _lock_own_post(context, user, post_id)
-    if body.event_id and not await queries.has_visible_event(
+    if body.event_id and not await find_event(
         db_session, viewer_id=user.id, event_id=body.event_id
     ):
         raise LinkedEventNotFoundError(f"event {body.event_id} was not found")

@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from tests.api_client import get_error, list_item_values
-from tests.factories.feed import list_notification_titles
+from tests.factories.feed import get_item, list_notification_titles, save_post
 from tests.factories.follows import follow_horse, follow_user
 from tests.factories.horses import add_member, create_horse
 from tests.factories.records import mark_deleted
@@ -165,3 +165,17 @@ async def test_blocked_user_cannot_lift_the_block(client, other_client, user, ot
     await other_client.delete(f"/me/blocks/{user.id}")
 
     assert (await other_client.get(f"/users/{user.id}")).status_code == 404
+
+
+async def test_block_removes_the_tags_of_the_rider_and_their_horse(
+    db_session, create_client, other_client, user, horse
+):
+    item = await save_post(
+        other_client, taggedUserIds=[str(user.id)], taggedHorseIds=[str(horse.id)]
+    )
+    third_client = await create_client(await create_user(db_session))
+
+    await other_client.put(f"/me/blocks/{user.id}")
+
+    post = (await get_item(third_client, item))["post"]
+    assert (post["taggedUsers"], post["taggedHorses"]) == ([], [])

@@ -10,8 +10,10 @@ from tests.factories.feed import (
     list_notification_titles,
     post_comment,
     save_comment,
+    save_post,
     save_result,
 )
+from tests.factories.users import create_user
 
 
 async def test_comments_are_listed_newest_first(client, clock, item):
@@ -92,3 +94,60 @@ async def test_comment_of_a_blocked_rider_is_neither_listed_nor_counted(
 
     assert await list_comment_values(client, item, "id") == []
     assert (await get_item(client, item))["commentCount"] == 0
+
+
+@pytest.fixture
+async def third_client(db_session, create_client):
+    return await create_client(await create_user(db_session))
+
+
+async def test_block_by_the_items_author_hides_the_comment_from_everyone(
+    client, other_client, third_client, other_user, item
+):
+    await save_comment(other_client, item)
+
+    await client.put(f"/me/blocks/{other_user.id}")
+
+    assert await list_comment_values(third_client, item, "id") == []
+
+
+async def test_block_by_the_commenter_removes_the_comment_from_the_count(
+    other_client, third_client, user, item
+):
+    await save_comment(other_client, item)
+
+    await other_client.put(f"/me/blocks/{user.id}")
+
+    assert (await get_item(third_client, item))["commentCount"] == 0
+
+
+async def test_block_by_the_horses_owner_hides_a_comment_on_its_result(
+    client, other_client, third_client, other_user, horse
+):
+    result = await save_result(client, horse)
+    await save_comment(other_client, result)
+
+    await client.put(f"/me/blocks/{other_user.id}")
+
+    assert await list_comment_values(third_client, result, "id") == []
+
+
+async def test_block_by_another_reader_keeps_the_comment_for_the_items_author(
+    client, other_client, third_client, other_user, item
+):
+    await save_comment(other_client, item)
+
+    await third_client.put(f"/me/blocks/{other_user.id}")
+
+    assert await list_comment_values(client, item, "text") == ["Fin tölt!"]
+
+
+async def test_block_keeps_the_comments_on_a_third_riders_item(
+    client, other_client, third_client, other_user, item
+):
+    third_item = await save_post(third_client)
+    await save_comment(other_client, third_item)
+
+    await client.put(f"/me/blocks/{other_user.id}")
+
+    assert (await get_item(third_client, third_item))["commentCount"] == 1

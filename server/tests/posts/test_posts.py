@@ -1,8 +1,10 @@
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
 
-from tests.api_client import get_error
+from hovtakt.notifications.jobs import delete_expired_notifications
+from tests.api_client import get_error, list_item_values
 from tests.factories.blocks import block_user
 from tests.factories.events import create_event
 from tests.factories.feed import (
@@ -148,5 +150,25 @@ async def test_tagging_again_does_not_alert_again(gateways, other_client, user):
     await save_post(other_client, item["id"])
 
     await save_post(other_client, item["id"], taggedUserIds=[str(user.id)])
+
+    assert len(gateways.push.get_messages(user.id)) == 1
+
+
+async def test_edit_replaces_the_text_in_the_tag_notification(client, other_client, user):
+    item = await save_post(other_client, text="Portkod 1234", taggedUserIds=[str(user.id)])
+
+    await save_post(other_client, item["id"], text="Ring mig", taggedUserIds=[str(user.id)])
+
+    assert list_item_values(await client.get("/notifications"), "body") == ["Ring mig"]
+
+
+async def test_edit_does_not_alert_again_after_the_notification_expired(
+    resources, clock, gateways, create_client, other_client, other_user, user
+):
+    item = await save_post(other_client, taggedUserIds=[str(user.id)])
+    clock.now += timedelta(days=91)
+    await delete_expired_notifications(resources)
+
+    await save_post(await create_client(other_user), item["id"], taggedUserIds=[str(user.id)])
 
     assert len(gateways.push.get_messages(user.id)) == 1
