@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from hovtakt.database import Base
@@ -16,7 +16,10 @@ class EventKind(StrEnum):
 
 class Event(Base):
     __tablename__ = "events"
-    __table_args__ = (Index(None, "start_at", "id"),)
+    __table_args__ = (
+        CheckConstraint("num_nulls(lat, lng) <> 1", name="coordinate"),
+        Index(None, "start_at", "id"),
+    )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     organizer_id: Mapped[UUID | None] = mapped_column(
@@ -27,6 +30,8 @@ class Event(Base):
     description: Mapped[str]
     start_at: Mapped[datetime]
     location: Mapped[str]
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
     is_cancelled: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]
 

@@ -38,7 +38,8 @@ async def send_change_notification(context: Context, *, event: Event, body: Even
     """Tell the participants how `body` differs from the stored `event`, if it does."""
     if all(getattr(event, field_name) == value for field_name, value in body):
         return
-    kind = _CHANGE_KINDS[body.start_at != event.start_at, body.location != event.location]
+    has_new_location = (body.location, body.lat, body.lng) != (event.location, event.lat, event.lng)
+    kind = _CHANGE_KINDS[body.start_at != event.start_at, has_new_location]
     await _notify_participants(context, event=event, kind=kind)
 
 

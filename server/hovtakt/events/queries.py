@@ -7,6 +7,7 @@ from sqlalchemy import Select, and_, delete, exists, false, func, or_, select, u
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from hovtakt.database import lock_id
 from hovtakt.events.access import is_event_visible, is_signed_up
 from hovtakt.events.models import Event, EventSignup
 from hovtakt.events.rules import ASSUMED_DURATION
@@ -89,5 +90,10 @@ async def release_events(db_session: AsyncSession, *, organizer_id: UUID) -> Non
         EventSignup.event_id == Event.id, EventSignup.user_id != organizer_id
     )
     is_organized = Event.organizer_id == organizer_id
+    # Without the locks, a concurrent sign-up would be deleted with its event.
+    for event_id in await db_session.scalars(
+        select(Event.id).where(is_organized).order_by(Event.id)
+    ):
+        await lock_id(db_session, event_id)
     await db_session.execute(delete(Event).where(is_organized, ~has_others))
     await db_session.execute(update(Event).where(is_organized).values(organizer_id=None))

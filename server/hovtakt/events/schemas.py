@@ -1,7 +1,11 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import Self
 from uuid import UUID
 
+from pydantic import model_validator
+
+from hovtakt.coordinates import Latitude, Longitude
 from hovtakt.events.models import EventKind
 from hovtakt.schemas import LongText, Name, RequestSchema, Schema, Timestamp
 from hovtakt.users.schemas import UserSummary
@@ -22,6 +26,14 @@ class EventInput(RequestSchema):
     description: LongText = ""
     start_at: Timestamp
     location: Name
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+
+    @model_validator(mode="after")
+    def validate_coordinate(self) -> Self:
+        if (self.lat is None) != (self.lng is None):
+            raise ValueError("lat and lng must be set together")
+        return self
 
 
 class EventSummary(Schema):
@@ -35,6 +47,8 @@ class EventSummary(Schema):
 
 class EventDetail(EventSummary):
     description: str
+    lat: float | None
+    lng: float | None
     organizer: UserSummary | None
     participant_count: int
     is_organizer: bool

@@ -23,6 +23,8 @@ def serialize_event_detail(
     return EventDetail(
         **dict(serialize_event_summary(event)),
         description=event.description,
+        lat=event.lat,
+        lng=event.lng,
         organizer=serialize_user_summary(context, organizer) if organizer else None,
         participant_count=participant_count,
         is_organizer=event.organizer_id == viewer_id,

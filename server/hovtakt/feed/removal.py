@@ -4,6 +4,7 @@ from sqlalchemy import delete, update
 
 from hovtakt.awards.models import Award
 from hovtakt.context import Context
+from hovtakt.database import lock_id
 from hovtakt.feed.models import FeedItem, FeedItemKind
 from hovtakt.feed.publishing import withdraw_item
 from hovtakt.merits.models import Assessment, CompetitionResult
@@ -15,6 +16,7 @@ from hovtakt.users.models import User
 async def remove_item(context: Context, *, item_id: UUID) -> None:
     """For the operator: delete an item's subject, or unshare an award. An unknown id is ignored."""
     db_session = context.db_session
+    await lock_id(db_session, item_id)
     item = await db_session.get(FeedItem, item_id)
     if item is None:
         return

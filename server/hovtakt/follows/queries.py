@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hovtakt.follows.models import HorseFollow, UserFollow
-from hovtakt.horses.models import HorseMember, HorseRole
+from hovtakt.horses.ownership import select_owned_horse_ids
 from hovtakt.pagination import TIMESTAMP_CURSOR, Keyset
 from hovtakt.users.access import is_user_visible
 
@@ -63,21 +63,25 @@ async def delete_horse_follow(
     )
 
 
-async def get_owner_id(db_session: AsyncSession, *, horse_id: UUID) -> UUID:
-    result = await db_session.execute(
-        select(HorseMember.user_id).filter_by(horse_id=horse_id, role=HorseRole.OWNER)
+async def delete_blocked_horse_follows(
+    db_session: AsyncSession, *, horse_id: UUID, owner_id: UUID
+) -> None:
+    """Apply the blocks of the horse's new owner to its followers."""
+    await db_session.execute(
+        delete(HorseFollow).where(
+            HorseFollow.horse_id == horse_id, ~is_user_visible(HorseFollow.follower_id, owner_id)
+        )
     )
-    return result.scalar_one()
 
 
 async def list_followed_horse_ids(
     db_session: AsyncSession, *, follower_id: UUID, owner_id: UUID
 ) -> Sequence[UUID]:
     """List the horses of `owner_id` that `follower_id` follows."""
-    owned_horse_ids = select(HorseMember.horse_id).filter_by(user_id=owner_id, role=HorseRole.OWNER)
     horse_ids = await db_session.scalars(
         select(HorseFollow.horse_id).where(
-            HorseFollow.follower_id == follower_id, HorseFollow.horse_id.in_(owned_horse_ids)
+            HorseFollow.follower_id == follower_id,
+            HorseFollow.horse_id.in_(select_owned_horse_ids(owner_id)),
         )
     )
     return horse_ids.all()

@@ -4,13 +4,14 @@ from uuid import UUID
 
 from hovtakt.context import Context
 from hovtakt.database import lock_id
-from hovtakt.errors import InvalidFieldError
+from hovtakt.errors import InvalidFieldError, NotFoundError
 from hovtakt.follows import queries
 from hovtakt.follows.notifications import (
     send_follower_notification,
     send_horse_follower_notification,
     withdraw_follower_notification,
 )
+from hovtakt.horses.ownership import find_owner_id
 from hovtakt.horses.service import require_visible_horse
 from hovtakt.users.models import User
 from hovtakt.users.service import require_visible_user
@@ -38,11 +39,18 @@ async def unfollow_user(context: Context, *, follower_id: UUID, rider_id: UUID) 
 
 
 async def follow_horse(context: Context, *, user: User, horse_id: UUID) -> None:
+    # The horse's lock keeps its owner from changing.
+    await lock_id(context.db_session, horse_id)
+    owner_id = await find_owner_id(context.db_session, horse_id=horse_id)
+    if owner_id is None:
+        raise NotFoundError("horse", horse_id)
+    if owner_id != user.id:
+        await lock_user_pair(context, user=user, other_user_id=owner_id)
+
     horse, _ = await require_visible_horse(context, user=user, horse_id=horse_id)
     await queries.insert_horse_follow(
         context.db_session, follower_id=user.id, horse_id=horse_id, created_at=context.now
     )
-    owner_id = await queries.get_owner_id(context.db_session, horse_id=horse_id)
     await send_horse_follower_notification(context, follower=user, horse=horse, owner_id=owner_id)
 
 

@@ -5,6 +5,7 @@ from fastapi import Path
 
 from hovtakt.auth.dependencies import CurrentUser, create_authenticated_router
 from hovtakt.dependencies import PathId, RequestContext
+from hovtakt.error_responses import describe_errors
 from hovtakt.merits import service
 from hovtakt.merits.models import Assessment, CompetitionResult
 from hovtakt.merits.schemas import (
@@ -30,7 +31,7 @@ async def list_results(context: RequestContext, user: CurrentUser, horse_id: Pat
     return ResultList(items=[serialize_result(result) for result in results])
 
 
-@router.put("/horses/{id}/results/{meritId}", status_code=204)
+@router.put("/horses/{id}/results/{meritId}", status_code=204, responses=describe_errors(409))
 async def save_result(
     context: RequestContext,
     user: CurrentUser,
@@ -61,7 +62,7 @@ async def list_assessments(
     return AssessmentList(items=[serialize_assessment(assessment) for assessment in assessments])
 
 
-@router.put("/horses/{id}/assessments/{meritId}", status_code=204)
+@router.put("/horses/{id}/assessments/{meritId}", status_code=204, responses=describe_errors(409))
 async def save_assessment(
     context: RequestContext,
     user: CurrentUser,

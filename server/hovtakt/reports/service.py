@@ -3,6 +3,7 @@ from datetime import timedelta
 from sqlalchemy.dialects.postgresql import insert
 
 from hovtakt.context import Context
+from hovtakt.database import lock_id
 from hovtakt.engagement.comments import require_visible_comment
 from hovtakt.feed.service import require_visible_item
 from hovtakt.rate_limits.service import RateLimit, consume_attempt
@@ -17,6 +18,7 @@ _REPORT_LIMIT = RateLimit(name="report", max_attempt_count=30, window=timedelta(
 
 async def create_report(context: Context, *, user: User, body: ReportCreate) -> None:
     await consume_attempt(context, limit=_REPORT_LIMIT, subject=str(user.id))
+    await lock_id(context.db_session, body.target_id)
     await _require_visible_target(context, user, body)
     content = await load_content(
         context.db_session, target_type=body.target_type, target_id=body.target_id

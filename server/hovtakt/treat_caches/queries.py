@@ -57,7 +57,7 @@ def select_finders(*, viewer_id: UUID, cache_id: UUID) -> Select[User, datetime]
     )
 
 
-async def get_visible_cache(
+async def find_visible_cache(
     db_session: AsyncSession, *, viewer_id: UUID, cache_id: UUID
 ) -> TreatCache | None:
     return await db_session.scalar(

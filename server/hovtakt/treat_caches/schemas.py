@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
+from hovtakt.coordinates import Latitude, Longitude
 from hovtakt.schemas import NO_NUL_PATTERN, RequestSchema, Schema, Timestamp
 from hovtakt.treat_caches.limits import (
     DEFAULT_RADIUS_M,
@@ -20,8 +21,8 @@ Hint = Annotated[
 
 
 class MapPoint(RequestSchema):
-    lat: Annotated[float, Field(ge=-90, le=90)]
-    lng: Annotated[float, Field(ge=-180, le=180)]
+    lat: Latitude
+    lng: Longitude
 
 
 class TreatCacheCreate(MapPoint):

@@ -72,7 +72,7 @@ async def update_cache(
 async def delete_cache(context: Context, *, user: User, cache_id: UUID) -> None:
     db_session = context.db_session
     await lock_id(db_session, cache_id)
-    cache = await queries.get_visible_cache(db_session, viewer_id=user.id, cache_id=cache_id)
+    cache = await queries.find_visible_cache(db_session, viewer_id=user.id, cache_id=cache_id)
     if cache:
         _require_owner(user, cache)
         await db_session.delete(cache)
@@ -143,7 +143,7 @@ async def _get_cache_detail(context: Context, user: User, cache_id: UUID) -> Tre
 
 
 async def _require_visible_cache(context: Context, user: User, cache_id: UUID) -> TreatCache:
-    cache = await queries.get_visible_cache(
+    cache = await queries.find_visible_cache(
         context.db_session, viewer_id=user.id, cache_id=cache_id
     )
     if cache is None:

@@ -126,3 +126,15 @@ async def test_release_keeps_only_events_with_other_participants(
     await db_session.commit()
 
     assert await list_titles(other_client) == ["Töltträning"]
+
+
+async def test_event_keeps_its_coordinate(client):
+    event = (await client.get(await create_event(client, lat=59.93, lng=17.41))).json()
+
+    assert (event["lat"], event["lng"]) == (59.93, 17.41)
+
+
+async def test_latitude_without_longitude_is_a_422(client, event_path):
+    response = await client.put(event_path, json=build_event_body(lat=59.93))
+
+    assert get_error(response) == (422, "validation_failed")

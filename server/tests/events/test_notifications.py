@@ -12,6 +12,7 @@ def list_bodies(gateways, user):
     [
         ({"startAt": "2027-01-17T09:00:00Z"}, ["Tiden har ändrats."]),
         ({"location": "Ridhuset"}, ["Platsen har ändrats."]),
+        ({"lat": 59.93, "lng": 17.41}, ["Platsen har ändrats."]),
         ({"description": "Ta med fika"}, ["Informationen har uppdaterats."]),
         ({}, []),
     ],
