@@ -65,7 +65,9 @@ def sum_rider_distance(
     return own_distance + sum_distance(ChallengeEntry, is_own_entry, _IS_COUNTED_ENTRY)
 
 
-def select_companion_rides(*, viewer_id: UUID, horse_id: UUID) -> Select[UUID, date, int]:
+def select_companion_rides(
+    *, viewer_id: UUID, horse_id: SQLColumnExpression[UUID] | UUID
+) -> Select[UUID, date, int]:
     """Select `id`, `local_date` and `distance_m` of the sessions confirmed for `horse_id`.
 
     The horse's members get sessions that are hidden from them too, so add no other column.

@@ -1,25 +1,37 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy import ColumnElement, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from hovtakt.horses.access import is_horse_visible
 from hovtakt.horses.models import Horse, HorseMember, HorseRole
+from hovtakt.users.access import VIEWER_ID
 from hovtakt.users.models import User
 from hovtakt.users.queries import USER_SUMMARY_OPTIONS
 
 HORSE_SUMMARY_OPTIONS = (joinedload(Horse.photo),)
+
+_SELECT_HORSES_WITH_ROLE = (
+    select(Horse, HorseMember.role)
+    .outerjoin(Horse.members.and_(HorseMember.user_id == VIEWER_ID))
+    .where(is_horse_visible(VIEWER_ID))
+    .options(*HORSE_SUMMARY_OPTIONS)
+)
+_SELECT_HORSE_WITH_ROLE = _SELECT_HORSES_WITH_ROLE.where(
+    Horse.id == bindparam("horse_id")
+).execution_options(populate_existing=True)
+_SELECT_MEMBER_HORSES = _SELECT_HORSES_WITH_ROLE.where(HorseMember.user_id == VIEWER_ID).order_by(
+    HorseMember.created_at, Horse.search_name, Horse.id
+)
 
 
 async def find_horse_with_role(
     db_session: AsyncSession, *, viewer_id: UUID, horse_id: UUID
 ) -> tuple[Horse, HorseRole | None] | None:
     result = await db_session.execute(
-        _select_horses_with_role(viewer_id)
-        .where(Horse.id == horse_id)
-        .execution_options(populate_existing=True)
+        _SELECT_HORSE_WITH_ROLE, {"viewer_id": viewer_id, "horse_id": horse_id}
     )
     return result.one_or_none()
 
@@ -27,11 +39,7 @@ async def find_horse_with_role(
 async def list_member_horses(
     db_session: AsyncSession, *, user_id: UUID
 ) -> Sequence[tuple[Horse, HorseRole]]:
-    result = await db_session.execute(
-        _select_horses_with_role(user_id)
-        .where(HorseMember.user_id == user_id)
-        .order_by(HorseMember.created_at, Horse.search_name, Horse.id)
-    )
+    result = await db_session.execute(_SELECT_MEMBER_HORSES, {"viewer_id": user_id})
     return result.all()
 
 
@@ -57,12 +65,3 @@ async def list_members(
 async def count_members(db_session: AsyncSession, *, horse_id: UUID) -> int:
     result = await db_session.execute(select(func.count()).where(HorseMember.horse_id == horse_id))
     return result.scalar_one()
-
-
-def _select_horses_with_role(viewer_id: UUID) -> Select[Horse, HorseRole]:
-    return (
-        select(Horse, HorseMember.role)
-        .outerjoin(Horse.members.and_(HorseMember.user_id == viewer_id))
-        .where(is_horse_visible(viewer_id))
-        .options(*HORSE_SUMMARY_OPTIONS)
-    )

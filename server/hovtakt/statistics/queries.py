@@ -3,14 +3,44 @@ from datetime import date
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Date, DateTime, cast, func, select
+from sqlalchemy import Date, DateTime, bindparam, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hovtakt.challenges.distances import select_companion_rides
+from hovtakt.challenges.models import ChallengeEntry
 from hovtakt.sessions.access import is_session_visible
 from hovtakt.sessions.models import TrainingSession
+from hovtakt.users.access import VIEWER_ID
 
 _WEEK_START = cast(func.date_trunc("week", cast(TrainingSession.local_date, DateTime)), Date)
+_HORSE_ID = bindparam("horse_id", type_=TrainingSession.id.type)
+_PERIOD = (bindparam("first_date", type_=Date), bindparam("last_date", type_=Date))
+
+_SUM_SESSIONS = (
+    select(
+        _WEEK_START,
+        func.count(),
+        func.sum(TrainingSession.distance_m),
+        func.sum(TrainingSession.duration_s),
+        func.sum(TrainingSession.completed_program_count),
+        func.array_agg(TrainingSession.id),
+    )
+    .where(
+        TrainingSession.horse_id == _HORSE_ID,
+        TrainingSession.local_date.between(*_PERIOD),
+        is_session_visible(VIEWER_ID),
+    )
+    .group_by(_WEEK_START)
+)
+
+_COMPANION_RIDES = (
+    select_companion_rides(viewer_id=VIEWER_ID, horse_id=_HORSE_ID)
+    .where(ChallengeEntry.local_date.between(*_PERIOD))
+    .subquery()
+)
+_SUM_COMPANION_DISTANCE = select(
+    _COMPANION_RIDES.c.local_date, func.sum(_COMPANION_RIDES.c.distance_m)
+).group_by(_COMPANION_RIDES.c.local_date)
 
 
 class SessionTotals(NamedTuple):
@@ -22,24 +52,17 @@ class SessionTotals(NamedTuple):
 
 
 async def sum_sessions_by_week(
-    db_session: AsyncSession, *, viewer_id: UUID, horse_id: UUID, first_date: date
+    db_session: AsyncSession, *, viewer_id: UUID, horse_id: UUID, first_date: date, last_date: date
 ) -> dict[date, SessionTotals]:
     """Total the horse's sessions that the viewer may see, keyed by each week's Monday."""
     result = await db_session.execute(
-        select(
-            _WEEK_START,
-            func.count(),
-            func.sum(TrainingSession.distance_m),
-            func.sum(TrainingSession.duration_s),
-            func.sum(TrainingSession.completed_program_count),
-            func.array_agg(TrainingSession.id),
-        )
-        .where(
-            TrainingSession.horse_id == horse_id,
-            TrainingSession.local_date >= first_date,
-            is_session_visible(viewer_id),
-        )
-        .group_by(_WEEK_START)
+        _SUM_SESSIONS,
+        {
+            "viewer_id": viewer_id,
+            "horse_id": horse_id,
+            "first_date": first_date,
+            "last_date": last_date,
+        },
     )
     return {week_start: SessionTotals._make(totals) for week_start, *totals in result}
 
@@ -48,12 +71,13 @@ async def sum_companion_distance_by_day(
     db_session: AsyncSession, *, viewer_id: UUID, horse_id: UUID, first_date: date, last_date: date
 ) -> dict[date, int]:
     """Total the metres of other riders' sessions that a tagged companion rode on the horse."""
-    rides = (
-        select_companion_rides(viewer_id=viewer_id, horse_id=horse_id)
-        .where(TrainingSession.local_date.between(first_date, last_date))
-        .subquery()
-    )
     result = await db_session.execute(
-        select(rides.c.local_date, func.sum(rides.c.distance_m)).group_by(rides.c.local_date)
+        _SUM_COMPANION_DISTANCE,
+        {
+            "viewer_id": viewer_id,
+            "horse_id": horse_id,
+            "first_date": first_date,
+            "last_date": last_date,
+        },
     )
     return dict(result.all())

@@ -17,15 +17,20 @@ async def get_weekly_statistics(
     week_starts = [
         current_week_start - timedelta(weeks=offset) for offset in reversed(range(week_count))
     ]
+    last_date = current_week_start + timedelta(days=6)
     totals_by_week = await queries.sum_sessions_by_week(
-        context.db_session, viewer_id=user.id, horse_id=horse_id, first_date=week_starts[0]
+        context.db_session,
+        viewer_id=user.id,
+        horse_id=horse_id,
+        first_date=week_starts[0],
+        last_date=last_date,
     )
     companion_distances_m = await queries.sum_companion_distance_by_day(
         context.db_session,
         viewer_id=user.id,
         horse_id=horse_id,
         first_date=week_starts[0],
-        last_date=current_week_start + timedelta(days=6),
+        last_date=last_date,
     )
     weeks = [
         WeekTotals(
