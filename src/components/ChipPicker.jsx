@@ -1,7 +1,10 @@
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { createThemedStyles } from '../theme';
 import { ChoiceChip } from './ChoiceChip';
+
+const SELECTED_CHIP_INSET = 140;
 
 /** A row of chips that scrolls out to the screen's edges, or wraps when `isWrapping` is set. */
 export function ChipRow({ isWrapping = false, children, ...props }) {
@@ -29,14 +32,30 @@ export function ChipRow({ isWrapping = false, children, ...props }) {
 
 /** Chooses one of `options`, each `{value, label, icon?}`. `children` are extra chips at the end. */
 export function ChipPicker({ label, options, value, onChange, isWrapping, children }) {
+  const scrollRef = useRef(null);
+  const [offsetsByValue, setOffsetsByValue] = useState({});
+  const selectedOffset = offsetsByValue[value] ?? 0;
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SELECTED_CHIP_INSET) });
+  }, [selectedOffset]);
+
   return (
-    <ChipRow role="radiogroup" aria-label={label} isWrapping={isWrapping}>
+    <ChipRow
+      ref={isWrapping ? null : scrollRef}
+      role="radiogroup"
+      aria-label={label}
+      isWrapping={isWrapping}
+    >
       {options.map(option => (
         <ChoiceChip
           key={option.value}
           label={option.label}
           icon={option.icon}
           isSelected={option.value === value}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setOffsetsByValue(offsets => ({ ...offsets, [option.value]: layout.x }))
+          }
           onPress={() => onChange(option.value)}
         />
       ))}

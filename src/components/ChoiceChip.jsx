@@ -48,7 +48,7 @@ const useStyles = createThemedStyles(({ colors, radii, scheme, sizes }) => ({
   },
   selected: {
     backgroundColor: colors.inverseSurface,
-    borderColor: scheme === 'dark' ? colors.secondaryText : colors.inverseSurface,
+    borderColor: scheme === 'dark' ? colors.text : colors.inverseSurface,
   },
   label: { flexShrink: 1 },
 }));
