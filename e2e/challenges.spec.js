@@ -46,6 +46,7 @@ test('counts a tag from the feed for the horse of a rider in no challenge', asyn
   await tagCompanion(account);
   await phone.launch(account);
 
+  await phone.getByText('Välj häst för 7,2 km').click();
   await phone.pressButton('Blesi');
   await phone.getByText('7,2 km är inräknade').waitFor();
 

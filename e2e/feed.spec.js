@@ -1,10 +1,17 @@
 import { createAccount } from './support/accounts';
-import { createComment, createPost, getCards, scrollToCard } from './support/feed';
+import { skipCelebrations } from './support/awards';
+import { createEvent } from './support/events';
+import {
+  createComment,
+  createEarlierComment,
+  createPost,
+  getCards,
+  scrollToCard,
+} from './support/feed';
 import { expect, test } from './support/fixtures';
 import { createHorse } from './support/horses';
 import { pickPhotos, waitForPickedPhoto } from './support/photos';
 import { chooseSessionAction, createGpsRide } from './support/sessions';
-import { skipCelebrations } from './support/awards';
 
 async function createRiderWithFollower() {
   const [rider, follower] = await Promise.all([
@@ -123,6 +130,33 @@ test('the author deletes a comment that a notification leads to', async ({ phone
   await phone.pressButton('Ta bort');
 
   await expect(phone.getByText(phone.t('feed.comments.empty'))).toBeVisible();
+});
+
+test('earlier comments are listed above the latest page', async ({ phone }) => {
+  const author = await createAccount();
+  const post = await createPost(author);
+  await createEarlierComment(author, post, 'Först!');
+  await phone.launch(author);
+  await phone.openLink(`feed/items/${post.id}`);
+
+  await phone.pressButton('Visa tidigare kommentarer');
+
+  await expect(phone.getByText(/^(Först!|Så fint!)$/).first()).toHaveText('Först!');
+});
+
+test('a post opens the event that it links', async ({ phone }) => {
+  const author = await createAccount();
+  await createEvent(author, { title: 'Månskensritt' });
+  await phone.launch(author);
+  await phone.pressButton('Nytt inlägg');
+
+  await phone.pressButton('Event: Länka ett event');
+  await phone.chooseOption('Mina');
+  await phone.pressButton(/Månskensritt/);
+  await phone.pressButton('Publicera');
+  await getCards(phone).getByText('Månskensritt').click();
+
+  await expect(phone.getByRole('heading', 'Månskensritt')).toBeVisible();
 });
 
 test('scrolling loads the next page', async ({ phone }) => {

@@ -1,5 +1,11 @@
 import { createAccount, signInToDemoAccount } from '../support/accounts';
-import { createComment, createPost, getCards, scrollToCard } from '../support/feed';
+import {
+  createComment,
+  createEarlierComment,
+  createPost,
+  getCards,
+  scrollToCard,
+} from '../support/feed';
 import { test } from '../support/fixtures';
 import { createHorse } from '../support/horses';
 import { pickPhotos, waitForPickedPhoto } from '../support/photos';
@@ -12,6 +18,8 @@ test('feed cards', async ({ phone, captureScreen }) => {
   const account = await signInToDemoAccount('elin');
   await phone.launch(account);
   await captureScreen('feed-top');
+  await phone.page.getByRole('button', { expanded: false }).click();
+  await captureScreen('feed-top-tag-prompt');
 
   await scrollToCard(phone, t('common.gaits.walk'));
   await captureScreen('feed-card-ride');
@@ -105,6 +113,19 @@ test('feed with long content', async ({ phone, captureScreen }) => {
   await captureScreen('feed-long-comment-offline');
 });
 
+test('many comments', async ({ phone, captureScreen }) => {
+  const account = await createAccount({ language: phone.language });
+  const post = await createPost(account);
+  await createEarlierComment(account, post, 'Först!');
+  await phone.launch(account);
+  await phone.openLink(`feed/items/${post.id}`);
+  await phone.fillField(
+    phone.t('feed.comments.write'),
+    'Vi ses vid ovalbanan på söndag. '.repeat(3),
+  );
+  await captureScreen('feed-item-earlier-comments');
+});
+
 test('compose', async ({ phone, captureScreen }) => {
   const { page, t } = phone;
   await phone.launch(await signInToDemoAccount('elin'));
@@ -122,6 +143,9 @@ test('compose', async ({ phone, captureScreen }) => {
   await phone.pressButton(t('feed.compose.searchHorse'));
   await captureScreen('feed-compose-horse-search');
   await page.getByRole('dialog').getByRole('button', { name: 'Vindur' }).click();
+  await phone.getByText(t('events.picker.title')).click();
+  await captureScreen('feed-compose-event-picker');
+  await phone.pressButton(/Töltträning på ovalbanan/);
   await phone.setOnline(false);
   await phone.pressButton(t('feed.compose.publish'));
   await phone.getByText(t('errors.network')).waitFor();

@@ -9,7 +9,14 @@ import { WatermarkCard } from '../WatermarkCard';
 import { formatChallengeStatus } from './formatChallengeStatus';
 
 /** A challenge's status and title over one large `value` and its `unit`. */
-export function ChallengeHero({ challenge, value, unit, children, ...props }) {
+export function ChallengeHero({
+  challenge,
+  value,
+  valueVariant = 'display',
+  unit,
+  children,
+  ...props
+}) {
   const { t } = useTranslation();
   const today = useToday();
   const isCompact = useIsCompact();
@@ -32,7 +39,7 @@ export function ChallengeHero({ challenge, value, unit, children, ...props }) {
         gap="xs"
         isWrapping
       >
-        <AppText variant="display" color="onFill">
+        <AppText variant={valueVariant} color="onFill">
           {value}
         </AppText>
         <AppText variant="subheading" color="onFill">

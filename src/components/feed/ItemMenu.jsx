@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { useDeletePost } from '../../data/posts/hooks';
 import { useUserRuntime } from '../../runtime/contexts';
 import { useConfirmation } from '../overlays/ConfirmationDialog';
+import { MenuButton } from '../overlays/MenuButton';
 import { useToast } from '../overlays/Toast';
 import { useSafetyActions } from '../people/useSafetyActions';
-import { MenuButton } from '../overlays/MenuButton';
 
 function OwnPostMenu({ item, onDelete }) {
   const { t } = useTranslation();

@@ -11,6 +11,7 @@ import { GaitBar } from '../GaitBar';
 import { Icon } from '../Icon';
 import { Metric } from '../Metric';
 import { PickedPhoto } from '../photos/PickedPhoto';
+import { formatDurationMetric } from '../sessions/formatDurationMetric';
 import { GaitLegend } from '../sessions/GaitLegend';
 import { hasRoutePreview, RoutePreview } from '../sessions/RoutePreview';
 import { SESSION_TYPE_ICONS } from '../sessions/sessionIcons';
@@ -22,13 +23,14 @@ const MAX_THUMBNAIL_COUNT = 3;
 function useMetrics({ distanceM, durationS, gaitRuns, source }) {
   const { t } = useTranslation();
   const { formatKilometres, formatSpeed } = useFormatters();
+  const duration = formatDurationMetric(durationS);
   const toltShare = calculateGaitShares(gaitRuns).find(({ gait }) => gait === 'tolt')?.share;
   const rideMetric = toltShare
     ? ['common.gaits.tolt', Math.round(toltShare * 100), 'percent']
     : ['feed.metrics.meanSpeed', formatSpeed(distanceM / durationS), 'kmh'];
   return [
     distanceM > 0 && ['feed.metrics.distance', formatKilometres(distanceM), 'km'],
-    ['feed.metrics.time', Math.max(1, Math.round(durationS / 60)), 'min'],
+    ['feed.metrics.time', duration.value, duration.unit],
     distanceM > 0 && source === 'gps' && rideMetric,
   ]
     .filter(Boolean)

@@ -6,6 +6,7 @@ import { UserAvatar } from '../Avatar';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 import { QueryList } from '../QueryList';
+import { getRiderName } from '../riders/getRiderName';
 import { FollowButton } from './FollowButton';
 
 const renderFollowButton = rider => (
@@ -15,7 +16,7 @@ const renderFollowButton = rider => (
 function RiderRow({ user, isStableShown, renderAction }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const rider = { ...user, displayName: user.displayName ?? t('people.unnamed') };
+  const rider = { ...user, displayName: getRiderName(t, user) };
   const isOwnRow = rider.id === useUserRuntime().userId;
   const stableName = isStableShown ? rider.stable?.name : null;
   return (

@@ -1,8 +1,8 @@
-import { useUserRuntime } from '../../runtime/contexts';
 import { PERSISTED_QUERY_OPTIONS } from '../queryCache';
 import { useApiMutation, useApiQuery, usePagedQuery } from '../queryHooks';
 import { queryKeys } from '../queryKeys';
 import { useListedItemOptions } from '../useListedItemOptions';
+import { useRefreshQueries } from '../useRefreshQueries';
 import {
   confirmTag,
   declineTag,
@@ -49,10 +49,7 @@ export const usePendingTags = () =>
   usePagedQuery({ queryKey: queryKeys.pendingTags, request: listPendingTags });
 
 /** Returns a function that refetches the challenges, leaderboards and pending tags on screen. */
-export function useRefreshChallenges() {
-  const { queryClient } = useUserRuntime();
-  return () => queryClient.invalidateQueries({ queryKey: queryKeys.challenges });
-}
+export const useRefreshChallenges = () => useRefreshQueries(CHALLENGE_KEYS);
 
 export const useSaveChallenge = options =>
   useApiMutation({ request: saveChallenge, invalidatedKeys: CHALLENGE_KEYS, ...options });

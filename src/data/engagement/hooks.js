@@ -2,6 +2,7 @@ import { useUserRuntime } from '../../runtime/contexts';
 import { updateCachedItem } from '../feed/cacheUpdates';
 import { useApiMutation, usePagedQuery } from '../queryHooks';
 import { queryKeys } from '../queryKeys';
+import { useRefreshQueries } from '../useRefreshQueries';
 import {
   createComment,
   deleteComment,
@@ -80,7 +81,9 @@ export function useDeleteComment(itemId, { onError }) {
 
 /** Returns a function that refetches an item with its likers and comments. */
 export function useRefreshEngagement(itemId) {
-  const { queryClient } = useUserRuntime();
-  const keys = [queryKeys.feedItem(itemId), queryKeys.likes(itemId), queryKeys.comments(itemId)];
-  return () => Promise.all(keys.map(queryKey => queryClient.invalidateQueries({ queryKey })));
+  return useRefreshQueries([
+    queryKeys.feedItem(itemId),
+    queryKeys.likes(itemId),
+    queryKeys.comments(itemId),
+  ]);
 }

@@ -15,10 +15,10 @@ import {
 // Posts show the event that they link.
 const EDIT_KEYS = [queryKeys.events, queryKeys.feed];
 
-/** `scope` is `upcoming`, `stable`, `own` or `past`. The own events stay available offline. */
+/** `scope` is `upcoming`, `stable`, `own` or `past`. The lists stay available offline. */
 export function useEvents(scope) {
   return usePagedQuery({
-    ...(scope === 'own' && PERSISTED_QUERY_OPTIONS),
+    ...PERSISTED_QUERY_OPTIONS,
     queryKey: queryKeys.eventList({ scope }),
     request: (api, cursor) => listEvents(api, { scope, cursor }),
   });

@@ -19,11 +19,26 @@ function updatePages(queryClient, updateItems) {
   }));
 }
 
+const getPages = queryClient => queryClient.getQueryData(queryKeys.feedList)?.pages ?? [];
+
 export function findListedItem(queryClient, itemId) {
-  return queryClient
-    .getQueryData(queryKeys.feedList)
-    ?.pages.flatMap(page => page.items)
+  return getPages(queryClient)
+    .flatMap(page => page.items)
     .find(item => item.id === itemId);
+}
+
+/** Returns the index of the loaded page that lists the item, or -1. */
+export function findPageIndex(queryClient, itemId) {
+  return getPages(queryClient).findIndex(page => page.items.some(item => item.id === itemId));
+}
+
+export function truncatePages(queryClient, pageCount) {
+  if (getPages(queryClient).length > pageCount) {
+    updateQuery(queryClient, queryKeys.feedList, ({ pages, pageParams }) => ({
+      pages: pages.slice(0, pageCount),
+      pageParams: pageParams.slice(0, pageCount),
+    }));
+  }
 }
 
 export function updateListedItem(queryClient, itemId, updateItem) {

@@ -1,39 +1,30 @@
 import { useMemo } from 'react';
 
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUserRuntime } from '../../runtime/contexts';
-import { keepFirstPage, PERSISTED_QUERY_OPTIONS } from '../queryCache';
-import { useApiQuery, usePagedQuery } from '../queryHooks';
+import { useApiQuery } from '../queryHooks';
 import { queryKeys } from '../queryKeys';
 import { useLocalState } from '../sessions/hooks';
+import { useRefreshQueries } from '../useRefreshQueries';
 import { findListedItem, updateListedItem } from './cacheUpdates';
-import { getFeedItem, listFeedItems } from './endpoints';
+import { getFeedItem } from './endpoints';
 import { overlayFeed } from './sessionItems';
+import { useFeedPages } from './useFeedPages';
 
-/** The feed for `QueryList`, with unsent sessions. `refreshFeed` refetches only the first page. */
+/** The feed for `QueryList`, with unsent sessions, and `setVisibleItem` of `useFeedPages`. */
 export function useFeed() {
-  const { queryClient } = useUserRuntime();
-  const isOnline = useIsOnline();
   const localState = useLocalState();
-  const query = usePagedQuery({
-    ...PERSISTED_QUERY_OPTIONS,
-    queryKey: queryKeys.feedList,
-    request: listFeedItems,
-  });
-  const { data, hasNextPage } = query;
+  const query = useFeedPages();
+  const { data: pages, hasNextPage } = query;
   const items = useMemo(
-    () => overlayFeed(data ?? [], localState, { hasNextPage }),
-    [data, hasNextPage, localState],
+    () => overlayFeed(pages?.flatMap(page => page.items) ?? [], localState, { hasNextPage }),
+    [hasNextPage, localState, pages],
   );
+  return { ...query, data: pages || items.length > 0 ? items : undefined };
+}
 
-  function refreshFeed() {
-    if (isOnline) {
-      queryClient.setQueryData(queryKeys.feedList, keepFirstPage);
-    }
-    return query.refetch();
-  }
-
-  return { ...query, data: data || items.length > 0 ? items : undefined, refreshFeed };
+/** Returns a function that refetches the feed and the live rides and tags above it. */
+export function useRefreshFeed() {
+  return useRefreshQueries([queryKeys.feedList, queryKeys.liveShareList, queryKeys.pendingTags]);
 }
 
 /** One item. One that the feed lists shows at once, also offline, and is then refetched. */

@@ -1,6 +1,7 @@
 import { useUserRuntime } from '../../runtime/contexts';
 import { useApiMutation, useApiQuery, usePagedQuery } from '../queryHooks';
 import { queryKeys } from '../queryKeys';
+import { useRefreshQueries } from '../useRefreshQueries';
 import {
   countHorseFollowers,
   listFollowedHorses,
@@ -18,17 +19,13 @@ export function useProfile(riderId) {
 
 /** Returns a function that refetches everything that a rider's profile shows. */
 export function useRefreshProfile(riderId) {
-  const { queryClient } = useUserRuntime();
-  return () =>
-    Promise.all(
-      [
-        queryKeys.me,
-        queryKeys.ownHorses,
-        queryKeys.user(riderId),
-        queryKeys.userAwards(riderId),
-        queryKeys.userSessions(riderId, {}),
-      ].map(queryKey => queryClient.invalidateQueries({ queryKey })),
-    );
+  return useRefreshQueries([
+    queryKeys.me,
+    queryKeys.ownHorses,
+    queryKeys.user(riderId),
+    queryKeys.userAwards(riderId),
+    queryKeys.userSessions(riderId, {}),
+  ]);
 }
 
 /** Horses whose name contains `searchText`. An empty text gives suggestions. */

@@ -1,16 +1,15 @@
+import { useUserRuntime } from '../../runtime/contexts';
 import { updateMe } from '../me/endpoints';
-import { useEnqueuePhotoUpload } from '../media/hooks';
+import { useReplacePhotoUpload } from '../media/profilePhotos';
 import { useApiMutation } from '../queryHooks';
 import { queryKeys } from '../queryKeys';
 import { setStable } from '../stables/endpoints';
 import { STABLE_DEPENDENT_KEYS } from '../stables/hooks';
 
-/**
- * Saves `{displayName, photo, stable}`. A photo or stable equal to that in `initialValues` is not
- * sent: a photo that still waits in the upload queue reads as null and would be removed.
- */
+/** Saves `{displayName, photo, stable}`. A photo or stable equal to `initialValues` is not sent. */
 export function useSaveProfile(initialValues) {
-  const enqueuePhotoUpload = useEnqueuePhotoUpload();
+  const { userId } = useUserRuntime();
+  const replacePhotoUpload = useReplacePhotoUpload();
 
   async function saveProfile(api, { displayName, photo, stable }) {
     // The name goes last, because storing it ends the profile setup.
@@ -18,12 +17,15 @@ export function useSaveProfile(initialValues) {
       await setStable(api, stable?.id ?? null);
     }
     const hasNewPhoto = photo?.id !== initialValues.photo?.id;
-    await updateMe(api, { displayName, ...(hasNewPhoto && { photoId: photo?.id ?? null }) });
+    const photoId = photo?.id ?? null;
+    await updateMe(api, { displayName, ...(hasNewPhoto && { photoId }) });
+    if (hasNewPhoto) {
+      await replacePhotoUpload(userId, photoId);
+    }
   }
 
   return useApiMutation({
     request: saveProfile,
-    onSuccess: (_response, { photo }) => enqueuePhotoUpload(photo),
     invalidatedKeys: [...STABLE_DEPENDENT_KEYS, queryKeys.sessions, queryKeys.horses],
   });
 }

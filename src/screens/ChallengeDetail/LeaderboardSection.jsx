@@ -22,7 +22,7 @@ function RiderStandings({ riders }) {
       key={rider.id}
       standing={standing}
       avatar={<UserAvatar user={rider} size={36} />}
-      title={rider.id === userId ? t('challenges.leaderboard.you') : rider.displayName}
+      title={rider.id === userId ? t('people.you') : rider.displayName}
       subtitle={rider.stable?.name}
       isOwn={rider.id === userId}
       onPress={() => navigation.push('RiderProfile', { userId: rider.id })}

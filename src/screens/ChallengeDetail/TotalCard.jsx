@@ -35,6 +35,7 @@ export function TotalCard({ challenge, totalDistanceM }) {
     <ChallengeHero
       challenge={challenge}
       value={hasTotal ? formatKilometres(totalDistanceM, digitCount) : UNKNOWN_VALUE}
+      valueVariant="posterNumber"
       unit={t('challenges.totalUnit')}
     >
       {hasTotal && challenge.goalKm ? (

@@ -1,27 +1,17 @@
-import { useTranslation } from 'react-i18next';
-
-import { hasVisibleData, QueryBoundary } from '../../components/QueryBoundary';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { RecordBoundary } from '../../components/RecordBoundary';
 import { useFeedItem } from '../../data/feed/hooks';
 import { PostForm } from './PostForm';
 
-function PostEditor({ header, postId }) {
+function PostEditor({ postId }) {
   const query = useFeedItem(postId);
-  if (hasVisibleData(query)) {
-    return <PostForm header={header} item={query.data} />;
-  }
   return (
-    <Screen header={header}>
-      <QueryBoundary query={query} />
-    </Screen>
+    <RecordBoundary query={query} dismissal="close">
+      {item => <PostForm item={item} />}
+    </RecordBoundary>
   );
 }
 
 export function ComposeScreen({ route }) {
-  const { t } = useTranslation();
   const postId = route.params?.postId;
-  const title = t(postId ? 'feed.compose.editTitle' : 'feed.compose.title');
-  const header = <ScreenHeader title={title} dismissal="close" />;
-  return postId ? <PostEditor header={header} postId={postId} /> : <PostForm header={header} />;
+  return postId ? <PostEditor postId={postId} /> : <PostForm />;
 }

@@ -2,15 +2,13 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { UserAvatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
 import { EventPickerField } from '../../components/events/EventPickerField';
-import { FormError } from '../../components/forms/FormError';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { useRecordForm } from '../../components/forms/useRecordForm';
 import { ListRow } from '../../components/ListRow';
 import { useToast } from '../../components/overlays/Toast';
 import { PhotoPickerField } from '../../components/photos/PhotoPickerField';
 import { CompanionsField } from '../../components/riders/CompanionsField';
-import { Screen } from '../../components/Screen';
 import fieldLimits from '../../data/fieldLimits.json';
 import { useMe } from '../../data/me/hooks';
 import { useSavePost } from '../../data/posts/hooks';
@@ -31,7 +29,7 @@ const EMPTY_POST = {
 const CONTENT_RULES = { deps: 'text' };
 
 /** Edits the post of `item`, or writes a new one when it is undefined. */
-export function PostForm({ header, item }) {
+export function PostForm({ item }) {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const me = useMe().data;
@@ -44,7 +42,7 @@ export function PostForm({ header, item }) {
     taggedHorses,
     event,
   });
-  const saving = useSavePost(recordId, { previousPhotoIds: post.photoIds });
+  const savePost = useSavePost(recordId, { previousPhotoIds: post.photoIds });
   const { control } = form;
 
   function handleSaved() {
@@ -52,19 +50,13 @@ export function PostForm({ header, item }) {
     closeForm();
   }
 
-  const footer = (
-    <>
-      <FormError error={saving.error} />
-      <Button
-        label={t(item ? 'common.save' : 'feed.compose.publish')}
-        isBusy={saving.isPending}
-        onPress={form.handleSubmit(values => saving.mutate(values, { onSuccess: handleSaved }))}
-      />
-    </>
-  );
-
   return (
-    <Screen header={header} footer={footer}>
+    <FormScreen
+      title={t(item ? 'feed.compose.editTitle' : 'feed.compose.title')}
+      submitLabel={t(item ? 'common.save' : 'feed.compose.publish')}
+      mutation={savePost}
+      onSubmit={form.handleSubmit(values => savePost.mutate(values, { onSuccess: handleSaved }))}
+    >
       <ListRow
         title={me.displayName}
         subtitle={t('feed.compose.audience')}
@@ -100,6 +92,6 @@ export function PostForm({ header, item }) {
         rules={CONTENT_RULES}
         render={({ field }) => <EventPickerField value={field.value} onChange={field.onChange} />}
       />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -10,8 +10,6 @@ import { ChipRow } from '../../components/ChipPicker';
 import { ChoiceChip } from '../../components/ChoiceChip';
 import { LiveRidesStrip } from '../../components/live/LiveRidesStrip';
 import { SyncStatusBanner } from '../../components/sync/SyncStatusBanner';
-import { queryKeys } from '../../data/queryKeys';
-import { useUserRuntime } from '../../runtime/contexts';
 
 const SHORTCUT_ICONS = {
   Stable: stableIcon,
@@ -19,14 +17,6 @@ const SHORTCUT_ICONS = {
   Events: eventIcon,
   TreatCaches: treatIcon,
 };
-
-const REFRESHED_KEYS = [queryKeys.liveShareList, queryKeys.pendingTags];
-
-export function useRefreshListHeader() {
-  const { queryClient } = useUserRuntime();
-  return () =>
-    Promise.all(REFRESHED_KEYS.map(queryKey => queryClient.invalidateQueries({ queryKey })));
-}
 
 export function FeedListHeader() {
   const { t } = useTranslation();
@@ -45,7 +35,7 @@ export function FeedListHeader() {
       </ChipRow>
       <SyncStatusBanner />
       <LiveRidesStrip />
-      <TagPrompt />
+      <TagPrompt isInitiallyCollapsed />
     </>
   );
 }

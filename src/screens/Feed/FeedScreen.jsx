@@ -2,7 +2,7 @@ import ridersIcon from '@iconify-icons/mdi/account-group';
 import searchIcon from '@iconify-icons/mdi/magnify';
 import composeIcon from '@iconify-icons/mdi/plus';
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
@@ -13,9 +13,12 @@ import { QueryList } from '../../components/QueryList';
 import { RoundIconButton } from '../../components/RoundIconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useFeed } from '../../data/feed/hooks';
+import { useFeed, useRefreshFeed } from '../../data/feed/hooks';
 import { useMe } from '../../data/me/hooks';
-import { FeedListHeader, useRefreshListHeader } from './FeedListHeader';
+import { FeedListHeader } from './FeedListHeader';
+
+// Items that only pass by, as in a scroll to the top, do not count as in view.
+const VIEWABILITY_CONFIG = { minimumViewTime: 200, viewAreaCoveragePercentThreshold: 0 };
 
 const renderCard = ({ item }) => <FeedCard item={item} />;
 
@@ -40,9 +43,17 @@ function EmptyFeed() {
 export function FeedScreen({ navigation }) {
   const { t } = useTranslation();
   const query = useFeed();
-  const refreshListHeader = useRefreshListHeader();
+  const refreshFeed = useRefreshFeed();
   const listRef = useRef(null);
   useScrollToTop(listRef);
+  const { setVisibleItem } = query;
+
+  // FlatList requires the same callback on every render.
+  const handleViewableItemsChange = useCallback(
+    ({ viewableItems }) =>
+      setVisibleItem(viewableItems.find(({ item }) => !item.isUnsent)?.item.id),
+    [setVisibleItem],
+  );
 
   function handleComposePress() {
     // The new post will be the first item.
@@ -54,7 +65,7 @@ export function FeedScreen({ navigation }) {
     <ScreenHeader title={t('common.tabs.Feed')} dismissal="none">
       <RoundIconButton
         icon={searchIcon}
-        label={t('feed.search')}
+        label={t('people.search.title')}
         onPress={() => navigation.navigate('Search')}
       />
       <NotificationBell />
@@ -76,7 +87,9 @@ export function FeedScreen({ navigation }) {
         skeleton={<FeedSkeleton cardCount={2} />}
         emptyState={<EmptyFeed />}
         renderItem={renderCard}
-        onRefresh={() => Promise.all([query.refreshFeed(), refreshListHeader()])}
+        onRefresh={refreshFeed}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={handleViewableItemsChange}
         initialNumToRender={4}
         maxToRenderPerBatch={4}
         windowSize={7}

@@ -41,7 +41,7 @@ export function CommentForm({ itemId, inputRef, onSubmit }) {
   return (
     <>
       <FormError error={creation.error} />
-      <Row gap="sm">
+      <Row gap="sm" align="flex-end">
         <TextField
           ref={inputRef}
           label={t('feed.comments.write')}
@@ -69,6 +69,6 @@ export function CommentForm({ itemId, inputRef, onSubmit }) {
 
 const styles = StyleSheet.create({
   field: { flex: 1 },
-  input: { minHeight: 50, maxHeight: 120 },
+  input: { minHeight: 50, maxHeight: 116, lineHeight: 22 },
   sendButton: { width: 52, height: 52 },
 });

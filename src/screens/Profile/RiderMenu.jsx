@@ -1,18 +1,14 @@
 import removeIcon from '@iconify-icons/mdi/account-minus-outline';
-import moreIcon from '@iconify-icons/mdi/dots-horizontal';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet } from '../../components/overlays/ActionSheet';
+import { MenuButton } from '../../components/overlays/MenuButton';
 import { useFollowerRemoval } from '../../components/people/useFollowerRemoval';
 import { useSafetyActions } from '../../components/people/useSafetyActions';
-import { RoundIconButton } from '../../components/RoundIconButton';
 
 export function RiderMenu({ rider }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isOpen, setIsOpen] = useState(false);
   const { requestRemoval } = useFollowerRemoval(rider);
   const { safetyActions, reportSheet } = useSafetyActions({
     targetType: 'user',
@@ -33,18 +29,7 @@ export function RiderMenu({ rider }) {
 
   return (
     <>
-      <RoundIconButton
-        icon={moreIcon}
-        label={t('common.moreActions')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen ? (
-        <ActionSheet
-          title={rider.displayName}
-          actions={[removalAction, ...safetyActions]}
-          onClose={() => setIsOpen(false)}
-        />
-      ) : null}
+      <MenuButton title={rider.displayName} actions={[removalAction, ...safetyActions]} />
       {reportSheet}
     </>
   );

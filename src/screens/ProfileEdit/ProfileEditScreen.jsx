@@ -1,11 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { FormError } from '../../components/forms/FormError';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { useRecordForm } from '../../components/forms/useRecordForm';
 import { getProfileValues, ProfileFields } from '../../components/people/ProfileFields';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import { useMe } from '../../data/me/hooks';
 import { useSaveProfile } from '../../data/people/useSaveProfile';
 
@@ -19,16 +16,13 @@ export function ProfileEditScreen() {
   );
 
   return (
-    <Screen
-      header={<ScreenHeader title={t('people.profile.edit')} dismissal="close" />}
-      footer={
-        <>
-          <FormError error={saveProfile.error} />
-          <Button label={t('common.save')} isBusy={saveProfile.isPending} onPress={handleSave} />
-        </>
-      }
+    <FormScreen
+      title={t('people.profile.edit')}
+      submitLabel={t('common.save')}
+      mutation={saveProfile}
+      onSubmit={handleSave}
     >
       <ProfileFields control={form.control} />
-    </Screen>
+    </FormScreen>
   );
 }

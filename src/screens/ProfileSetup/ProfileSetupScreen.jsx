@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { FormError } from '../../components/forms/FormError';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { getProfileValues, ProfileFields } from '../../components/people/ProfileFields';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import { Column } from '../../components/Stack';
 import { useMe } from '../../data/me/hooks';
 import { useSaveProfile } from '../../data/people/useSaveProfile';
@@ -24,18 +22,12 @@ export function ProfileSetupScreen() {
   const saveProfile = useSaveProfile(formState.defaultValues);
 
   return (
-    <Screen
-      header={<ScreenHeader title={t('people.setup.title')} dismissal="none" />}
-      footer={
-        <>
-          <FormError error={saveProfile.error} />
-          <Button
-            label={t('people.setup.submit')}
-            isBusy={saveProfile.isPending}
-            onPress={handleSubmit(values => saveProfile.mutate(values))}
-          />
-        </>
-      }
+    <FormScreen
+      title={t('people.setup.title')}
+      dismissal="none"
+      submitLabel={t('people.setup.submit')}
+      mutation={saveProfile}
+      onSubmit={handleSubmit(values => saveProfile.mutate(values))}
     >
       <AppText color="secondaryText" style={styles.message}>
         {t('people.setup.message')}
@@ -52,7 +44,7 @@ export function ProfileSetupScreen() {
           onPress={auth.signOut}
         />
       </Column>
-    </Screen>
+    </FormScreen>
   );
 }
 

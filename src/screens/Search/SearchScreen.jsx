@@ -1,12 +1,11 @@
-import horseIcon from '@iconify-icons/mdi/horse-variant';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../components/EmptyState';
 import { Field } from '../../components/forms/Field';
 import { SearchField } from '../../components/forms/SearchField';
 import { HorseList } from '../../components/people/HorseList';
 import { KindPicker, ListControls } from '../../components/people/ListControls';
+import { NoHorseMatchState } from '../../components/people/NoHorseMatchState';
 import { RiderList } from '../../components/people/RiderList';
 import { StableResults } from '../../components/people/StableResults';
 import { NoRiderState } from '../../components/riders/NoRiderState';
@@ -35,18 +34,11 @@ function HorseResults({ searchText }) {
   const { t } = useTranslation();
   const query = useHorseSearch(searchText);
   const label = <Field label={t('people.search.horses.suggestions')} />;
-  const emptyKey = `people.search.horses.${searchText ? 'noMatch' : 'prompt'}`;
   return (
     <HorseList
       query={query}
       header={hasSuggestions(query, searchText) ? label : null}
-      emptyState={
-        <EmptyState
-          icon={horseIcon}
-          title={t(`${emptyKey}.title`)}
-          message={t(`${emptyKey}.message`)}
-        />
-      }
+      emptyState={<NoHorseMatchState searchText={searchText} />}
     />
   );
 }

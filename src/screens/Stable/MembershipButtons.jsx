@@ -8,7 +8,7 @@ import { useToast } from '../../components/overlays/Toast';
 import { useMe } from '../../data/me/hooks';
 import { useSetStable } from '../../data/stables/hooks';
 
-export function JoinButton({ stable }) {
+export function JoinStableButton({ stable }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showToast, showErrorToast } = useToast();
@@ -49,7 +49,7 @@ export function JoinButton({ stable }) {
   );
 }
 
-export function LeaveButton({ stable }) {
+export function LeaveStableButton({ stable }) {
   const { t } = useTranslation();
   const { showErrorToast } = useToast();
   const requestConfirmation = useConfirmation();

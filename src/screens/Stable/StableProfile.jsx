@@ -5,17 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { EmptyState } from '../../components/EmptyState';
-import { RecordBoundary } from '../../components/RecordBoundary';
 import { LANDSCAPE_AVATAR_SIZE, LandscapeCard } from '../../components/people/LandscapeCard';
 import { RiderList } from '../../components/people/RiderList';
 import { describeStable } from '../../components/people/StableRow';
+import { RecordBoundary } from '../../components/RecordBoundary';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useMe } from '../../data/me/hooks';
 import { useStable, useStableMembers } from '../../data/stables/hooks';
 import { createThemedStyles } from '../../theme';
-import { JoinButton, LeaveButton } from './MembershipButtons';
+import { JoinStableButton, LeaveStableButton } from './MembershipButtons';
 
 function StableHero({ stable }) {
   const { t } = useTranslation();
@@ -44,7 +44,9 @@ export function StableProfile({ stableId }) {
       {stable => (
         <Screen
           layout="fill"
-          header={<ScreenHeader>{isMember ? <LeaveButton stable={stable} /> : null}</ScreenHeader>}
+          header={
+            <ScreenHeader>{isMember ? <LeaveStableButton stable={stable} /> : null}</ScreenHeader>
+          }
         >
           <RiderList
             query={membersQuery}
@@ -52,7 +54,7 @@ export function StableProfile({ stableId }) {
             header={
               <>
                 <StableHero stable={stable} />
-                {isMember ? null : <JoinButton stable={stable} />}
+                {isMember ? null : <JoinStableButton stable={stable} />}
                 <SectionTitle title={t('people.kinds.riders')} />
               </>
             }
