@@ -53,7 +53,7 @@ export function createQueryClient() {
 }
 
 /** One stored value holds about 2 MB on Android. */
-export function keepFirstPage(data) {
+function keepFirstPage(data) {
   return data?.pages
     ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
     : data;
