@@ -7,9 +7,9 @@ import fieldLimits from '../../data/fieldLimits.json';
 import { useRiderSearch } from '../../data/riders/hooks';
 import { useUserRuntime } from '../../runtime/contexts';
 import { UserAvatar } from '../Avatar';
-import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { RowsSkeleton } from '../LoadingSkeleton';
+import { NextPageButton } from '../NextPageButton';
 import { useToast } from '../overlays/Toast';
 import { QueryBoundary } from '../QueryBoundary';
 import { SwitchRow } from '../SwitchRow';
@@ -91,14 +91,7 @@ export function ContactList() {
       <QueryBoundary query={query} skeleton={<RowsSkeleton rowCount={3} />}>
         {renderOtherRows}
       </QueryBoundary>
-      {query.hasNextPage ? (
-        <Button
-          label={t('sessions.riders.showMore')}
-          variant="plain"
-          isBusy={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      ) : null}
+      <NextPageButton query={query} />
     </View>
   );
 }

@@ -15,7 +15,7 @@ import { usePhotoPicker } from './usePhotoPicker';
 
 /**
  * Picks a rider's (`shape` is `round`, 112 points) or a horse's (`wide`) photo. `value` is a photo
- * or null, which shows `placeholder`. See `useEnqueuePhotoUpload` for saving it.
+ * or null, which shows `placeholder`. See `useReplacePhotoUpload` for saving it.
  */
 export function SinglePhotoPicker({ value, onChange, shape = 'round', placeholder }) {
   const { t } = useTranslation();

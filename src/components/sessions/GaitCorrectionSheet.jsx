@@ -6,11 +6,11 @@ import { findSimilarSections } from '../../recording/gaitCalibration';
 import { classifyTempo, TEMPOS } from '../../recording/gaits';
 import { Card } from '../Card';
 import { Field } from '../forms/Field';
+import { SaveButton } from '../forms/SaveButton';
 import { BottomSheet } from '../overlays/BottomSheet';
 import { SegmentedPicker } from '../SegmentedPicker';
 import { SwitchRow } from '../SwitchRow';
 import { GaitPicker } from './GaitPicker';
-import { SaveButton } from './SaveButton';
 
 /** Relabels `section`, and on request those like it, with `onCorrect([{idx, gait, tempo}])`. */
 export function GaitCorrectionSheet({ section, sections, onCorrect, onClose }) {

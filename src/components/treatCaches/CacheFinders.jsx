@@ -5,9 +5,9 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { AppText } from '../AppText';
 import { UserAvatar } from '../Avatar';
 import { Banner } from '../Banner';
-import { Button } from '../Button';
 import { ListRow } from '../ListRow';
 import { RowsSkeleton } from '../LoadingSkeleton';
+import { NextPageButton } from '../NextPageButton';
 import { getQueryError, hasVisibleData } from '../QueryBoundary';
 import { Column } from '../Stack';
 
@@ -35,15 +35,7 @@ export function CacheFinders({ cache }) {
           trailing={<AppText variant="secondary">{formatRelativeDate(foundAt)}</AppText>}
         />
       ))}
-      {query.hasNextPage ? (
-        <Button
-          variant="plain"
-          size="small"
-          label={t(query.isFetchNextPageError ? 'common.retry' : 'caches.detail.moreFinders')}
-          isBusy={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      ) : null}
+      <NextPageButton query={query} />
     </Column>
   );
 }

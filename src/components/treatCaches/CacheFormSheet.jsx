@@ -7,12 +7,12 @@ import { useCacheActions } from '../../data/treatCaches/hooks';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { Field } from '../forms/Field';
 import { FormTextField } from '../forms/FormTextField';
+import { SaveButton } from '../forms/SaveButton';
 import { useDiscardConfirmation } from '../forms/useDiscardGuard';
 import { buildTextRules } from '../forms/validationRules';
 import { BottomSheet } from '../overlays/BottomSheet';
 import { useToast } from '../overlays/Toast';
 import { SegmentedPicker } from '../SegmentedPicker';
-import { SaveButton } from '../sessions/SaveButton';
 
 const DEFAULT_RADIUS_M = 150;
 const RADII_M = [50, DEFAULT_RADIUS_M, 300, 500];

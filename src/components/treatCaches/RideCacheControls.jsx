@@ -30,7 +30,7 @@ export function RideCacheControls({ style }) {
       size="saddle"
       variant="secondary"
       icon={carrotIcon}
-      label={t('caches.ride.hide')}
+      label={t('caches.hide')}
       aria-label={t('caches.hideHere')}
       style={styles.hideButton}
       onPress={handleHideRequest}
@@ -46,5 +46,5 @@ export function RideCacheControls({ style }) {
 
 const styles = StyleSheet.create({
   container: { pointerEvents: 'box-none' },
-  hideButton: { minWidth: 112, alignSelf: 'flex-end' },
+  hideButton: { alignSelf: 'flex-end' },
 });

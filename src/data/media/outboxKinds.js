@@ -16,9 +16,17 @@ export function defineUploadKind({ titleKey, invalidatedKeys, updateCache }) {
   };
 }
 
+function cacheProfilePhoto(queryClient, { parentRecordId }, photo) {
+  const setPhoto = record =>
+    record && record.id === parentRecordId ? { ...record, photo } : record;
+  queryClient.setQueryData(queryKeys.me, setPhoto);
+  queryClient.setQueryData(queryKeys.ownHorses, horses => horses?.map(setPhoto));
+}
+
 export const mediaOutboxKinds = {
   uploadProfilePhoto: defineUploadKind({
     titleKey: 'sync.kinds.uploadProfilePhoto',
+    updateCache: cacheProfilePhoto,
     invalidatedKeys: [
       queryKeys.me,
       queryKeys.users,

@@ -7,6 +7,7 @@ import { AppText } from '../../components/AppText';
 import { GaitBar, GaitDot } from '../../components/GaitBar';
 import { Icon } from '../../components/Icon';
 import { Metric } from '../../components/Metric';
+import { RideDistanceMetric } from '../../components/ride/RideDistanceMetric';
 import { useRecorderState } from '../../components/ride/useRecorderState';
 import { useRideHorseName } from '../../components/ride/useRideHorseName';
 import { Column, Row } from '../../components/Stack';
@@ -67,22 +68,16 @@ function RideTimer() {
 
 function RideMetrics() {
   const { t } = useTranslation();
-  const { formatKilometres, formatSpeed } = useFormatters();
-  const distanceM = useRecorderState(state => state.distanceM);
+  const { formatSpeed } = useFormatters();
   const speedMs = useRecorderState(state => (state.status === 'recording' ? state.speedMs : 0));
+  const isSpeedUnknown = useRecorderState(state => state.gpsQuality === 'lost');
   return (
     <Row gap="md">
-      <Metric
-        size="hero"
-        label={t('record.distance')}
-        value={formatKilometres(distanceM, 2)}
-        unit={t('common.units.km')}
-        style={styles.flexible}
-      />
+      <RideDistanceMetric style={styles.flexible} />
       <Metric
         size="hero"
         label={t('record.speed')}
-        value={formatSpeed(speedMs)}
+        value={isSpeedUnknown ? '–' : formatSpeed(speedMs)}
         unit={t('common.units.kmh')}
         style={styles.flexible}
       />

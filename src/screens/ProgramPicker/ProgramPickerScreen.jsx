@@ -1,5 +1,4 @@
 import volumeIcon from '@iconify-icons/mdi/volume-high';
-import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -7,8 +6,8 @@ import { getProgramTitle } from '../../classPrograms/cueTexts';
 import { OVAL_LENGTH_LIMITS_M } from '../../classPrograms/programSettings';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/forms/Field';
-import { FormError } from '../../components/forms/FormError';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { SaveButton } from '../../components/forms/SaveButton';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { buildNumberRules } from '../../components/forms/validationRules';
 import { MissingVoiceBanner } from '../../components/programs/MissingVoiceBanner';
@@ -22,7 +21,6 @@ import { buildClassValues, buildFormValues, parseFormValues } from './pickerForm
 export function ProgramPickerScreen({ navigation }) {
   const { t } = useTranslation();
   const { programRunner, programSettings } = useUserRuntime();
-  const [saveError, setSaveError] = useState(null);
   const { control, formState, handleSubmit, setValue, watch } = useForm({
     defaultValues: buildFormValues(programSettings.store.getState()),
   });
@@ -38,26 +36,19 @@ export function ProgramPickerScreen({ navigation }) {
   const isCustomized = JSON.stringify(classValues) !== JSON.stringify(defaultClassValues);
 
   async function saveChoices(values) {
-    try {
-      await programSettings.saveSettings(parseFormValues(values, programSettings.store.getState()));
-      allowLeaving();
-      navigation.goBack();
-    } catch (error) {
-      setSaveError(error);
-    }
+    await programSettings.saveSettings(parseFormValues(values, programSettings.store.getState()));
+    allowLeaving();
+    navigation.goBack();
   }
 
   return (
     <Screen
       header={<ScreenHeader title={t('programs.picker.title')} dismissal="close" />}
       footer={
-        <>
-          <FormError error={saveError} />
-          <Button
-            label={t('programs.picker.submit', { title: getProgramTitle(t, classProgramId) })}
-            onPress={handleSubmit(saveChoices)}
-          />
-        </>
+        <SaveButton
+          label={t('programs.picker.submit', { title: getProgramTitle(t, classProgramId) })}
+          onSave={handleSubmit(saveChoices)}
+        />
       }
     >
       <ClassGrid value={classProgramId} onChange={classField.onChange} />

@@ -3,6 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChipPicker } from '../../components/ChipPicker';
+import { SaveButton } from '../../components/forms/SaveButton';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { HorsePicker } from '../../components/horses/HorsePicker';
 import { useToast } from '../../components/overlays/Toast';
@@ -10,7 +11,6 @@ import { PlanItemField } from '../../components/plan/PlanItemField';
 import { usePlanItemChoice } from '../../components/plan/usePlanItemChoice';
 import { Screen } from '../../components/Screen';
 import { SegmentedPicker } from '../../components/SegmentedPicker';
-import { SaveButton } from '../../components/sessions/SaveButton';
 import {
   FormCompanions,
   FormNotesAndPhotos,

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Metric } from '../../components/Metric';
+import { RideDistanceMetric } from '../../components/ride/RideDistanceMetric';
 import { RideMap } from '../../components/ride/RideMap';
 import { useRecorderState } from '../../components/ride/useRecorderState';
 import { GaitLegend } from '../../components/sessions/GaitLegend';
@@ -14,20 +15,13 @@ const MAP_PADDING = { top: 16, right: 24, bottom: 16, left: 24 };
 function RideTotals() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatElapsedTime, formatKilometres } = useFormatters();
-  const distanceM = useRecorderState(state => state.distanceM);
+  const { formatElapsedTime } = useFormatters();
   const durationS = useRecorderState(state => state.durationS);
   const gaitRuns = useRecorderState(state => state.gaitRuns);
   return (
     <Column gap="sm" style={styles.totals}>
       <Row gap="md">
-        <Metric
-          size="hero"
-          label={t('record.distance')}
-          value={formatKilometres(distanceM, 2)}
-          unit={t('common.units.km')}
-          style={styles.metric}
-        />
+        <RideDistanceMetric style={styles.metric} />
         <Metric
           size="hero"
           label={t('record.time')}

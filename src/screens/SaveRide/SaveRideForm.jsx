@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { SaveButton } from '../../components/forms/SaveButton';
 import { useConfirmation } from '../../components/overlays/ConfirmationDialog';
 import { useToast } from '../../components/overlays/Toast';
 import { PlanItemField } from '../../components/plan/PlanItemField';
@@ -17,7 +18,6 @@ import { RoundIconButton } from '../../components/RoundIconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { RideSectionList } from '../../components/sessions/RideSectionList';
-import { SaveButton } from '../../components/sessions/SaveButton';
 import {
   FormCompanions,
   FormNotesAndPhotos,

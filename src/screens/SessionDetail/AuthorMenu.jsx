@@ -1,4 +1,3 @@
-import menuIcon from '@iconify-icons/mdi/dots-horizontal';
 import shareIcon from '@iconify-icons/mdi/export-variant';
 import exportIcon from '@iconify-icons/mdi/file-export-outline';
 import gaitIcon from '@iconify-icons/mdi/horseshoe';
@@ -8,8 +7,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet } from '../../components/overlays/ActionSheet';
 import { useConfirmation } from '../../components/overlays/ConfirmationDialog';
+import { MenuButton } from '../../components/overlays/MenuButton';
 import { useToast } from '../../components/overlays/Toast';
 import { RoundIconButton } from '../../components/RoundIconButton';
 import { formatSessionTitle } from '../../components/sessions/formatSessionTitle';
@@ -27,7 +26,6 @@ export function AuthorMenu({ session, onShowSections }) {
   const { showToast, showErrorToast } = useToast();
   const { deleteSession } = useSessionActions();
   const exportRide = useGpxExport(session);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isVisibilityOpen, setIsVisibilityOpen] = useState(false);
 
   async function handleDelete() {
@@ -90,19 +88,7 @@ export function AuthorMenu({ session, onShowSections }) {
         label={t('shareCard.title')}
         onPress={() => navigation.navigate('ShareCard', { sessionId: session.id })}
       />
-      <RoundIconButton
-        icon={menuIcon}
-        variant="overlay"
-        label={t('common.moreActions')}
-        onPress={() => setIsMenuOpen(true)}
-      />
-      {isMenuOpen ? (
-        <ActionSheet
-          title={formatSessionTitle(t, session)}
-          actions={actions}
-          onClose={() => setIsMenuOpen(false)}
-        />
-      ) : null}
+      <MenuButton variant="overlay" title={formatSessionTitle(t, session)} actions={actions} />
       {isVisibilityOpen ? (
         <VisibilitySheet session={session} onClose={() => setIsVisibilityOpen(false)} />
       ) : null}

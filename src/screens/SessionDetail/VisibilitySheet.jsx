@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SaveButton } from '../../components/forms/SaveButton';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
-import { SaveButton } from '../../components/sessions/SaveButton';
 import { VisibilityPicker } from '../../components/sessions/VisibilityPicker';
 import { useSessionActions } from '../../data/sessions/hooks';
 

@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { SaveButton } from '../../components/forms/SaveButton';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { Icon } from '../../components/Icon';
 import { useToast } from '../../components/overlays/Toast';
 import { Screen } from '../../components/Screen';
 import { formatSessionTitle } from '../../components/sessions/formatSessionTitle';
-import { SaveButton } from '../../components/sessions/SaveButton';
 import { SessionFigures } from '../../components/sessions/SessionFigures';
 import { FormCompanions, FormNotesAndPhotos } from '../../components/sessions/SessionFormFields';
 import { Column, Row } from '../../components/Stack';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { Button } from '../Button';
-import { FormError } from '../forms/FormError';
+import { FormError } from './FormError';
 
 /** Is busy while `onSave` writes to the phone's storage, and shows the error if it rejects. */
 export function SaveButton({ onSave, ...props }) {
