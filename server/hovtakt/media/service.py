@@ -65,10 +65,12 @@ async def upload_photo(
     context: Context, *, uploader_id: UUID, photo_id: UUID, file: BinaryIO
 ) -> SignedPhoto:
     """Store `file` under `photo_id`. A repeated upload returns the first one unchanged."""
+    # Returns the connection to the pool, which a queue of conversions would otherwise exhaust.
+    await context.db_session.commit()
+    image = await to_thread.run_sync(convert_image, file, limiter=_conversion_limiter)
     [photo] = await _lock_own_photos(context, uploader_id, [photo_id], is_attachment=False)
     if photo.uploaded_at is None:
         media_directory = context.settings.media_directory
-        image = await to_thread.run_sync(convert_image, file, limiter=_conversion_limiter)
         await to_thread.run_sync(write_photo_files, media_directory, photo_id, image)
         photo.width = image.width
         photo.height = image.height

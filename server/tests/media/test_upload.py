@@ -5,6 +5,7 @@ from uuid import uuid4
 import pytest
 from PIL import ExifTags, Image
 
+from hovtakt.media import service
 from tests.api_client import get_error
 from tests.factories.media import build_image, post_photo, upload_photo
 
@@ -92,3 +93,20 @@ async def test_upload_refuses_the_photo_id_of_another_user(client, other_client)
     photo = await upload_photo(other_client)
 
     assert get_error(await post_photo(client, photo_id=photo["id"])) == (403, "forbidden")
+
+
+async def test_conversion_holds_no_database_connection(resources, engine, user):
+    connection_counts = set()
+
+    class ObservedFile(BytesIO):
+        def read(self, size=-1):
+            connection_counts.add(engine.pool.checkedout())
+            return super().read(size)
+
+    async with resources.open_context() as context:
+        await context.db_session.connection()
+        await service.upload_photo(
+            context, uploader_id=user.id, photo_id=uuid4(), file=ObservedFile(build_image())
+        )
+
+    assert connection_counts == {0}
