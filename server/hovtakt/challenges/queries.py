@@ -25,6 +25,7 @@ from sqlalchemy.orm import selectinload
 from hovtakt.challenges.distances import sum_rider_distance
 from hovtakt.challenges.models import Challenge, ChallengeParticipant
 from hovtakt.challenges.schemas import ChallengeScope
+from hovtakt.database import lock_id
 from hovtakt.pagination import Keyset
 from hovtakt.schemas import CalendarDate
 from hovtakt.stables.models import Stable
@@ -168,5 +169,8 @@ async def delete_participant(
 async def release_challenges(db_session: AsyncSession, *, organizer_id: UUID) -> None:
     """Clear the organizer of the challenges that others have joined, and delete the rest."""
     is_organized = Challenge.organizer_id == organizer_id
+    # Without the locks, a rider who joins concurrently would be deleted with the challenge.
+    for challenge_id in await db_session.scalars(select(Challenge.id).where(is_organized)):
+        await lock_id(db_session, challenge_id)
     await db_session.execute(delete(Challenge).where(is_organized, ~_HAS_OTHER_PARTICIPANTS))
     await db_session.execute(update(Challenge).where(is_organized).values(organizer_id=None))

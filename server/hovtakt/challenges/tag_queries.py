@@ -11,6 +11,7 @@ from hovtakt.challenges.models import ChallengeEntry
 from hovtakt.challenges.queries import DATE_CURSOR
 from hovtakt.notifications.models import Notification
 from hovtakt.pagination import Keyset
+from hovtakt.sessions.access import is_session_visible
 from hovtakt.sessions.models import SessionCompanion, TrainingSession
 from hovtakt.users.access import is_user_visible
 from hovtakt.users.models import User
@@ -83,6 +84,23 @@ async def upsert_entry(
             set_={"horse_id": horse_id},
         )
     )
+
+
+async def delete_overlapping_entries(
+    db_session: AsyncSession, *, session_id: UUID, user_id: UUID
+) -> None:
+    await db_session.execute(
+        delete(ChallengeEntry).where(
+            ChallengeEntry.user_id == user_id,
+            TrainingSession.id == session_id,
+            are_rides_overlapping(TrainingSession, ChallengeEntry),
+        )
+    )
+
+
+async def can_view_session(db_session: AsyncSession, *, session_id: UUID, user_id: UUID) -> bool:
+    statement = select(TrainingSession.id).filter_by(id=session_id)
+    return await db_session.scalar(statement.where(is_session_visible(user_id))) is not None
 
 
 async def delete_tag(db_session: AsyncSession, *, session_id: UUID, user_id: UUID) -> None:

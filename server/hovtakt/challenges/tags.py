@@ -47,6 +47,11 @@ async def confirm_tag(context: Context, *, user: User, body: EntryInput) -> None
     await require_permission(
         context, user=user, horse_id=body.horse_id, permission=HorsePermission.LOG_SESSION
     )
+    # Several riders may have recorded the ride. The recording confirmed last counts.
+    await lock_id(context.db_session, user.id)
+    await tag_queries.delete_overlapping_entries(
+        context.db_session, session_id=body.session_id, user_id=user.id
+    )
     await tag_queries.upsert_entry(
         context.db_session,
         training_session=training_session,

@@ -9,8 +9,9 @@ import pytest
 from tests.api_client import get_error, list_item_values
 from tests.factories.blocks import block_user
 from tests.factories.challenges import create_challenge, get_total
-from tests.factories.horses import add_member
+from tests.factories.horses import add_member, create_horse
 from tests.factories.sessions import save_ride, save_session
+from tests.factories.users import create_user
 
 
 @pytest.fixture
@@ -224,3 +225,44 @@ async def test_imported_ride_sends_no_notification(other_client, other_horse, us
     await save_ride(other_client, other_horse, companionIds=[str(user.id)], isImported=True)
 
     assert gateways.push.get_messages(user.id) == []
+
+
+async def test_two_riders_recordings_of_one_ride_count_once(
+    db_session, create_client, client, user, path, ride, horse
+):
+    third_rider = await create_user(db_session)
+    second_recording = await save_ride(
+        await create_client(third_rider),
+        await create_horse(db_session, owner=third_rider),
+        companionIds=[str(user.id)],
+    )
+
+    await gather(confirm_tag(client, ride, horse), confirm_tag(client, second_recording, horse))
+
+    assert await get_total(client, path) == 2000
+
+
+@pytest.mark.parametrize(
+    ("visibility", "expected"),
+    [("public", ["Sara Nyberg taggade dig på ett pass"]), ("private", [])],
+)
+async def test_tag_without_distance_notifies_only_a_companion_who_may_open_the_session(
+    client, other_client, other_horse, user, visibility, expected
+):
+    await save_session(
+        other_client, other_horse, distanceM=0, visibility=visibility, companionIds=[str(user.id)]
+    )
+
+    assert list_item_values(await client.get("/notifications"), "title") == expected
+
+
+async def test_hiding_a_session_without_distance_withdraws_its_tag_notification(
+    client, other_client, other_horse, user
+):
+    session = await save_session(
+        other_client, other_horse, distanceM=0, visibility="public", companionIds=[str(user.id)]
+    )
+
+    await other_client.put(f"/sessions/{session['id']}/visibility", json={"visibility": "private"})
+
+    assert list_item_values(await client.get("/notifications"), "title") == []
