@@ -10,6 +10,7 @@ from hovtakt.blocks.service import block_user
 from hovtakt.engagement.comments import remove_comment
 from hovtakt.erasure.service import delete_account
 from hovtakt.feed.removal import remove_item
+from tests.factories.challenges import create_challenge
 from tests.factories.events import create_event
 from tests.factories.feed import like_item, post_comment, save_comment, save_post
 from tests.factories.horses import add_member
@@ -103,6 +104,18 @@ async def test_signup_during_deletion_of_the_organizer_is_a_404(
 
     response = await send_during(
         other_client.put(f"{event_path}/signup"), delete_account, user_id=user.id
+    )
+
+    assert response.status_code == 404
+
+
+async def test_joining_during_deletion_of_the_organizer_is_a_404(
+    client, other_client, user, send_during
+):
+    challenge_path = await create_challenge(client)
+
+    response = await send_during(
+        other_client.put(f"{challenge_path}/participation"), delete_account, user_id=user.id
     )
 
     assert response.status_code == 404

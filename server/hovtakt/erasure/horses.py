@@ -5,12 +5,15 @@ from hovtakt.database import lock_id
 from hovtakt.erasure import queries
 from hovtakt.erasure.notifications import send_inheritance_notification
 from hovtakt.erasure.schemas import OwnedHorseOutcome
+from hovtakt.feed.removal import remove_item
+from hovtakt.follows.notifications import withdraw_all_follower_notifications
+from hovtakt.horses.members import promote_to_owner
 from hovtakt.horses.models import Horse, HorseMember, HorseRole
+from hovtakt.horses.notifications import withdraw_horse_notifications
 from hovtakt.horses.queries import list_member_horses
 from hovtakt.horses.serializers import serialize_horse_summary
 from hovtakt.media.deletion import delete_unattached_photos
 from hovtakt.media.models import Photo
-from hovtakt.notifications.sending import withdraw_notifications
 from hovtakt.users.serializers import serialize_user_summary
 
 
@@ -44,16 +47,20 @@ async def _transfer_or_delete_horse(context: Context, horse: Horse) -> None:
     successor = await queries.find_successor(context.db_session, horse_id=horse.id)
     if successor is None:
         horse.deleted_at = context.now
-        await withdraw_notifications(context, key=f"horse:{horse.id}")
+        await withdraw_horse_notifications(context, horse_id=horse.id)
         return
     member = await context.db_session.get_one(HorseMember, (horse.id, successor.id))
-    member.role = HorseRole.OWNER
+    await promote_to_owner(context, member=member)
     await send_inheritance_notification(context, horse=horse, owner_id=successor.id)
 
 
 async def erase_horse(context: Context, *, horse_id: UUID) -> None:
     """Erase a deleted horse with its members, merits, plans and photo. Sessions on it stay."""
+    await lock_id(context.db_session, horse_id)
+    for item_id in await queries.list_merit_item_ids(context.db_session, horse_id=horse_id):
+        await remove_item(context, item_id=item_id)
+    await withdraw_horse_notifications(context, horse_id=horse_id)
+    await withdraw_all_follower_notifications(context, target_id=horse_id)
     photo_id = await queries.delete_horse(context.db_session, horse_id=horse_id)
-    await queries.delete_notifications(context.db_session, key_pattern=f"%{horse_id}%")
     if photo_id:
         await delete_unattached_photos(context, condition=Photo.id == photo_id)

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from hovtakt.context import Context
 from hovtakt.horses.models import Horse
-from hovtakt.horses.notifications import withdraw_role_notifications
+from hovtakt.horses.notifications import build_horse_key, withdraw_role_notifications
 from hovtakt.notifications.kinds import NotificationCategory, NotificationKind, NotificationText
 from hovtakt.notifications.sending import send_notification
 
@@ -21,11 +21,11 @@ _HORSE_INHERITED = NotificationKind(
 
 async def send_inheritance_notification(context: Context, *, horse: Horse, owner_id: UUID) -> None:
     """Sent without an actor, so that it outlasts the former owner and does not name them."""
-    await withdraw_role_notifications(context, horse_id=horse.id, user_ids=[owner_id])
+    await withdraw_role_notifications(context, horse_id=horse.id, user_id=owner_id)
     await send_notification(
         context,
         kind=_HORSE_INHERITED,
         user_ids=[owner_id],
-        key=f"horse:{horse.id}:role:inherited",
+        key=build_horse_key(horse.id, "role", "inherited"),
         params={"horse_id": horse.id, "horse": horse.name},
     )

@@ -2,13 +2,12 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hovtakt.events.models import Event
+from hovtakt.feed.models import FeedItem
 from hovtakt.horses.models import Horse, HorseMember, HorseRole
 from hovtakt.media.models import Photo
-from hovtakt.notifications.models import Notification
 from hovtakt.users.models import User
 from hovtakt.users.queries import USER_SUMMARY_OPTIONS
 
@@ -89,9 +88,6 @@ async def delete_horse(db_session: AsyncSession, *, horse_id: UUID) -> UUID | No
     return await db_session.scalar(delete(Horse).filter_by(id=horse_id).returning(Horse.photo_id))
 
 
-async def find_event_ids(db_session: AsyncSession, condition: ColumnElement[bool]) -> set[UUID]:
-    return set(await db_session.scalars(select(Event.id).where(condition)))
-
-
-async def delete_notifications(db_session: AsyncSession, *, key_pattern: str) -> None:
-    await db_session.execute(delete(Notification).where(Notification.key.like(key_pattern)))
+async def list_merit_item_ids(db_session: AsyncSession, *, horse_id: UUID) -> Sequence[UUID]:
+    statement = select(FeedItem.id).filter_by(horse_id=horse_id, author_id=None)
+    return (await db_session.scalars(statement)).all()

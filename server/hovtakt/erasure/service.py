@@ -11,8 +11,7 @@ from hovtakt.erasure import queries
 from hovtakt.erasure.horses import list_horse_outcomes, release_horses
 from hovtakt.erasure.schemas import DeletionPreview, DeletionStatus, DeletionStatusRequest
 from hovtakt.errors import ForbiddenError
-from hovtakt.events.models import Event
-from hovtakt.events.queries import release_events
+from hovtakt.events.service import release_events
 from hovtakt.live_shares.viewers import remove_all_viewers
 from hovtakt.media.deletion import delete_photos
 from hovtakt.media.models import Photo
@@ -67,16 +66,7 @@ async def _release_shared_records(context: Context, user_id: UUID) -> None:
     await remove_all_viewers(context, rider_id=user_id)
     await release_horses(context, user_id=user_id)
     await release_challenges(context.db_session, organizer_id=user_id)
-    await _release_events(context, user_id)
-
-
-async def _release_events(context: Context, user_id: UUID) -> None:
-    db_session = context.db_session
-    event_ids = await queries.find_event_ids(db_session, Event.organizer_id == user_id)
-    await release_events(db_session, organizer_id=user_id)
-    # A rider who has left an event can still have its title in a notification without an actor.
-    for event_id in event_ids - await queries.find_event_ids(db_session, Event.id.in_(event_ids)):
-        await queries.delete_notifications(db_session, key_pattern=f"event:{event_id}:%")
+    await release_events(context, organizer_id=user_id)
 
 
 def _build_status_token(context: Context, user_id: UUID) -> str:

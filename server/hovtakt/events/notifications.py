@@ -63,8 +63,16 @@ async def withdraw_signup_notification(context: Context, *, event_id: UUID, user
     await withdraw_notifications(context, key=_build_signup_key(event_id, user_id))
 
 
+async def withdraw_event_notifications(context: Context, *, event_id: UUID) -> None:
+    await withdraw_notifications(context, key=_build_event_key(event_id))
+
+
+def _build_event_key(event_id: UUID) -> str:
+    return f"event:{event_id}"
+
+
 def _build_signup_key(event_id: UUID, user_id: UUID) -> str:
-    return f"event:{event_id}:signup:{user_id}"
+    return f"{_build_event_key(event_id)}:signup:{user_id}"
 
 
 async def _notify_participants(context: Context, *, event: Event, kind: NotificationKind) -> None:
@@ -74,6 +82,6 @@ async def _notify_participants(context: Context, *, event: Event, kind: Notifica
         context,
         kind=kind,
         user_ids=[user_id for user_id in participant_ids if user_id != event.organizer_id],
-        key=f"event:{event.id}:change:{uuid4()}",
+        key=f"{_build_event_key(event.id)}:change:{uuid4()}",
         params={"event_id": event.id, "title": event.title},
     )

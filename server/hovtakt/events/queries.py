@@ -3,11 +3,10 @@ from dataclasses import replace
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, and_, delete, exists, false, func, or_, select, update
+from sqlalchemy import Select, and_, delete, false, func, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from hovtakt.database import lock_id
 from hovtakt.events.access import is_event_visible, is_signed_up
 from hovtakt.events.models import Event, EventSignup
 from hovtakt.events.rules import ASSUMED_DURATION
@@ -84,16 +83,5 @@ async def delete_signup(db_session: AsyncSession, *, event_id: UUID, user_id: UU
     await db_session.execute(delete(EventSignup).filter_by(event_id=event_id, user_id=user_id))
 
 
-async def release_events(db_session: AsyncSession, *, organizer_id: UUID) -> None:
-    """Clear the organizer of the events that others have signed up for, and delete the rest."""
-    has_others = exists().where(
-        EventSignup.event_id == Event.id, EventSignup.user_id != organizer_id
-    )
-    is_organized = Event.organizer_id == organizer_id
-    # Without the locks, a concurrent sign-up would be deleted with its event.
-    for event_id in await db_session.scalars(
-        select(Event.id).where(is_organized).order_by(Event.id)
-    ):
-        await lock_id(db_session, event_id)
-    await db_session.execute(delete(Event).where(is_organized, ~has_others))
-    await db_session.execute(update(Event).where(is_organized).values(organizer_id=None))
+async def list_organized_events(db_session: AsyncSession, *, organizer_id: UUID) -> Sequence[Event]:
+    return (await db_session.scalars(select(Event).filter_by(organizer_id=organizer_id))).all()

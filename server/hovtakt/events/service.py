@@ -98,6 +98,19 @@ async def delete_signup(context: Context, *, user: User, event_id: UUID) -> None
     await notifications.withdraw_signup_notification(context, event_id=event_id, user_id=user.id)
 
 
+async def release_events(context: Context, *, organizer_id: UUID) -> None:
+    """Clear the organizer of the events that others have signed up for, and delete the rest."""
+    db_session = context.db_session
+    for event in await queries.list_organized_events(db_session, organizer_id=organizer_id):
+        await lock_id(db_session, event.id)
+        if set(await queries.list_participant_ids(db_session, event_id=event.id)) - {organizer_id}:
+            event.organizer_id = None
+        else:
+            await db_session.delete(event)
+            # A rider who has left the event can still have a notification with its title.
+            await notifications.withdraw_event_notifications(context, event_id=event.id)
+
+
 async def _require_visible_event(context: Context, user: User, event_id: UUID) -> Event:
     event = await queries.find_event(context.db_session, viewer_id=user.id, event_id=event_id)
     if event is None:

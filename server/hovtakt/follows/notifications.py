@@ -22,8 +22,12 @@ _NEW_HORSE_FOLLOWER = NotificationKind(
 )
 
 
+def _build_target_key(target_id: UUID) -> str:
+    return f"follow:{target_id}"
+
+
 def _build_key(follower_id: UUID, target_id: UUID) -> str:
-    return f"follow:{follower_id}:{target_id}"
+    return f"{_build_target_key(target_id)}:{follower_id}"
 
 
 async def send_follower_notification(context: Context, *, follower: User, user_id: UUID) -> None:
@@ -55,3 +59,7 @@ async def withdraw_follower_notification(
 ) -> None:
     """`target_id` is the followed rider or horse."""
     await withdraw_notifications(context, key=_build_key(follower_id, target_id))
+
+
+async def withdraw_all_follower_notifications(context: Context, *, target_id: UUID) -> None:
+    await withdraw_notifications(context, key=_build_target_key(target_id))

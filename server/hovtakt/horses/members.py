@@ -7,9 +7,13 @@ from sqlalchemy import and_, or_
 from hovtakt.context import Context
 from hovtakt.database import lock_id
 from hovtakt.errors import ApiError, ForbiddenError, NotFoundError
+from hovtakt.follows.queries import delete_blocked_horse_follows
 from hovtakt.horses import queries
 from hovtakt.horses.models import HorseMember, HorseRole
-from hovtakt.horses.notifications import send_role_notification, withdraw_role_notifications
+from hovtakt.horses.notifications import (
+    send_role_notification,
+    withdraw_horse_notifications,
+)
 from hovtakt.horses.permissions import HorsePermission, list_permissions
 from hovtakt.horses.schemas import HorseMemberDetail, HorseMemberList
 from hovtakt.horses.service import require_permission, require_visible_horse
@@ -82,7 +86,7 @@ async def remove_member(context: Context, *, user: User, horse_id: UUID, member_
     member = await _find_non_owner(context, horse_id=horse_id, member_id=member_id)
     if member is not None:
         await context.db_session.delete(member)
-        await withdraw_role_notifications(context, horse_id=horse_id, user_ids=[member_id])
+        await withdraw_horse_notifications(context, horse_id=horse_id, user_ids=[member_id])
 
 
 async def transfer_horse(context: Context, *, user: User, horse_id: UUID, member_id: UUID) -> None:
@@ -99,9 +103,17 @@ async def transfer_horse(context: Context, *, user: User, horse_id: UUID, member
     former_owner.role = HorseRole.COOWNER
     # The unique index allows one owner at a time.
     await context.db_session.flush()
-    new_owner.role = HorseRole.OWNER
+    await promote_to_owner(context, member=new_owner)
     await send_role_notification(
         context, actor=user, horse=horse, member_id=member_id, role=HorseRole.OWNER
+    )
+
+
+async def promote_to_owner(context: Context, *, member: HorseMember) -> None:
+    """The caller holds the horse's lock, and has removed or demoted the former owner."""
+    member.role = HorseRole.OWNER
+    await delete_blocked_horse_follows(
+        context.db_session, horse_id=member.horse_id, owner_id=member.user_id
     )
 
 

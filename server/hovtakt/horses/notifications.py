@@ -30,22 +30,32 @@ _KINDS_BY_ROLE = {
 }
 
 
+def build_horse_key(horse_id: UUID, *parts: object) -> str:
+    """Every notification for the members of a horse has a key from here."""
+    return ":".join(map(str, ("horse", horse_id, *parts)))
+
+
 async def send_role_notification(
     context: Context, *, actor: User, horse: Horse, member_id: UUID, role: HorseRole
 ) -> None:
     """Tell a member about their new `role`, in place of any earlier role."""
-    await withdraw_role_notifications(context, horse_id=horse.id, user_ids=[member_id])
+    await withdraw_role_notifications(context, horse_id=horse.id, user_id=member_id)
     await send_notification(
         context,
         kind=_KINDS_BY_ROLE[role],
         user_ids=[member_id],
-        key=f"horse:{horse.id}:role:{role}",
+        key=build_horse_key(horse.id, "role", role),
         actor=actor,
         params={"horse_id": horse.id, "horse": horse.name},
     )
 
 
-async def withdraw_role_notifications(
+async def withdraw_role_notifications(context: Context, *, horse_id: UUID, user_id: UUID) -> None:
+    await withdraw_notifications(context, key=build_horse_key(horse_id, "role"), user_ids=[user_id])
+
+
+async def withdraw_horse_notifications(
     context: Context, *, horse_id: UUID, user_ids: list[UUID] | None = None
 ) -> None:
-    await withdraw_notifications(context, key=f"horse:{horse_id}:role", user_ids=user_ids)
+    """Withdraw the roles and reminders of `user_ids`, or of all members."""
+    await withdraw_notifications(context, key=build_horse_key(horse_id), user_ids=user_ids)

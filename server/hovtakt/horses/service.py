@@ -7,7 +7,7 @@ from hovtakt.dates import get_local_date
 from hovtakt.errors import ConflictError, ForbiddenError, InvalidFieldError, NotFoundError
 from hovtakt.horses import queries
 from hovtakt.horses.models import Horse, HorseMember, HorseRole
-from hovtakt.horses.notifications import withdraw_role_notifications
+from hovtakt.horses.notifications import withdraw_horse_notifications
 from hovtakt.horses.permissions import HorsePermission, list_permissions
 from hovtakt.horses.schemas import (
     HorseCreate,
@@ -83,13 +83,13 @@ async def update_horse(
 
 
 async def delete_horse(context: Context, *, user: User, horse_id: UUID) -> None:
-    """Hide the horse. Its row stays, because the riders' sessions still refer to it."""
+    """Hide the horse. `erase_deleted_horses` then erases it and keeps the riders' sessions."""
     await lock_id(context.db_session, horse_id)
     horse = await require_permission(
         context, user=user, horse_id=horse_id, permission=HorsePermission.DELETE
     )
     horse.deleted_at = context.now
-    await withdraw_role_notifications(context, horse_id=horse_id)
+    await withdraw_horse_notifications(context, horse_id=horse_id)
 
 
 def validate_past_date(context: Context, *, user: User, field: str, value: date) -> None:

@@ -8,6 +8,7 @@ from zoneinfo import ZoneInfo
 
 from hovtakt.dates import get_week_start
 from hovtakt.horses.models import Horse
+from hovtakt.horses.notifications import build_horse_key
 from hovtakt.notifications.kinds import NotificationKind, TemplateParams
 from hovtakt.plans.models import PlanItem, PlanTick, WeekPlan
 from hovtakt.reminders.notifications import PLAN_REMINDER, SHOEING_REMINDER
@@ -25,7 +26,7 @@ class HorseReminder:
 
     @property
     def key(self) -> str:
-        return f"horse:{self.horse.id}:{self.kind.category}:{self.local_date}"
+        return build_horse_key(self.horse.id, self.kind.category, self.local_date)
 
     @property
     def params(self) -> TemplateParams:

@@ -4,7 +4,9 @@ from datetime import timedelta
 import pytest
 
 from tests.api_client import get_error, list_item_values
-from tests.factories.feed import list_notification_titles
+from tests.factories.blocks import block_user
+from tests.factories.feed import list_notification_titles, save_comment, save_result
+from tests.factories.follows import follow_horse
 from tests.factories.horses import add_member, create_horse
 from tests.factories.media import list_stored_photo_ids, upload_photo
 from tests.factories.records import NOW
@@ -122,3 +124,38 @@ async def test_preview_lists_only_owned_horses(other_client, db_session, shared_
     [outcome] = (await other_client.get("/me/deletion-preview")).json()["horses"]
 
     assert (outcome["horse"]["name"], outcome["successor"]) == ("Glói", None)
+
+
+async def test_erasure_withdraws_the_notifications_about_the_horses_results(
+    client, other_client, horse, run_erasure
+):
+    await save_comment(other_client, await save_result(client, horse))
+
+    await client.delete(f"/horses/{horse.id}")
+    await run_erasure()
+
+    assert await list_notification_titles(client) == []
+
+
+async def test_erasure_withdraws_the_notifications_about_the_horses_followers(
+    client, other_client, horse, run_erasure
+):
+    await other_client.put(f"/horses/{horse.id}/follow")
+
+    await client.delete(f"/horses/{horse.id}")
+    await run_erasure()
+
+    assert await list_notification_titles(client) == []
+
+
+async def test_inheritance_ends_the_follow_of_a_rider_whom_the_successor_blocked(
+    db_session, create_client, client, other_user, shared_horse
+):
+    follower = await create_user(db_session)
+    await follow_horse(db_session, follower=follower, horse=shared_horse)
+    await block_user(db_session, blocker=other_user, blocked=follower)
+
+    await client.delete("/me")
+
+    follower_client = await create_client(follower)
+    assert (await follower_client.get("/me/follows")).json()["horseIds"] == []

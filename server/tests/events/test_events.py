@@ -3,7 +3,6 @@ from uuid import uuid4
 
 import pytest
 
-from hovtakt.events.queries import release_events
 from tests.api_client import get_error, list_item_values
 from tests.factories.blocks import block_user
 from tests.factories.events import build_event_body, create_event
@@ -117,13 +116,12 @@ async def test_block_hides_the_organizer_from_a_participant(
     assert (await other_client.get(event_path)).json()["organizer"] is None
 
 
-async def test_release_keeps_only_events_with_other_participants(
-    client, other_client, user, db_session, event_path
+async def test_account_deletion_keeps_only_events_with_other_participants(
+    client, other_client, event_path
 ):
     await client.put(f"{await create_event(client, title='Clinic')}/signup")
 
-    await release_events(db_session, organizer_id=user.id)
-    await db_session.commit()
+    await client.delete("/me")
 
     assert await list_titles(other_client) == ["Töltträning"]
 

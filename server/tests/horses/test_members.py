@@ -1,8 +1,13 @@
+from datetime import datetime
 from uuid import uuid4
 
+from hovtakt.reminders.jobs import send_due_reminders
 from tests.api_client import get_error, list_item_values
 from tests.factories.blocks import block_user
+from tests.factories.feed import list_notification_titles
+from tests.factories.follows import follow_horse
 from tests.factories.horses import add_member
+from tests.factories.plans import save_plan_item
 from tests.factories.sessions import save_session
 from tests.factories.users import create_user
 
@@ -135,3 +140,30 @@ async def test_new_owner_is_notified(client, gateways, db_session, other_user, h
 
     [message] = gateways.push.get_messages(other_user.id)
     assert message.title == "Elin Lindqvist överlät en häst till dig"
+
+
+async def test_removal_withdraws_the_members_reminders(
+    db_session, resources, clock, create_client, client, user, horse
+):
+    rider = await create_user(db_session)
+    await add_member(db_session, horse=horse, user=rider, role="rider")
+    await save_plan_item(client, horse, day=4)
+    clock.now = datetime.fromisoformat("2027-01-15T08:00+01:00")
+    await send_due_reminders(resources)
+
+    await (await create_client(user)).delete(f"/horses/{horse.id}/members/{rider.id}")
+
+    assert await list_notification_titles(await create_client(rider)) == []
+
+
+async def test_transfer_ends_the_follow_of_a_rider_whom_the_new_owner_blocked(
+    db_session, client, other_client, other_user, horse
+):
+    new_owner = await create_user(db_session)
+    await add_member(db_session, horse=horse, user=new_owner, role="coowner")
+    await follow_horse(db_session, follower=other_user, horse=horse)
+    await block_user(db_session, blocker=new_owner, blocked=other_user)
+
+    await client.post(f"/horses/{horse.id}/transfer", json={"userId": str(new_owner.id)})
+
+    assert (await other_client.get("/me/follows")).json()["horseIds"] == []
