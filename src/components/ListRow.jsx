@@ -14,6 +14,7 @@ import { Touchable } from './Touchable';
  */
 export function ListRow({
   title,
+  titleLineCount = 2,
   subtitle,
   icon,
   leading,
@@ -38,7 +39,7 @@ export function ListRow({
           <AppText
             variant="bodyStrong"
             color={isDestructive ? 'dangerText' : 'text'}
-            numberOfLines={2}
+            numberOfLines={titleLineCount}
           >
             {title}
           </AppText>
