@@ -2,6 +2,7 @@ import { createAccount } from '../support/accounts';
 import { test } from '../support/fixtures';
 import { createHorse } from '../support/horses';
 import { buildRideFile, buildTextFile, pickGpxFiles, scrollToText } from '../support/progress';
+import { createGpsRide, createManualSession } from '../support/sessions';
 
 const RIDE_FILES = [
   buildRideFile({ name: 'Sjörundan', startedAt: '2024-06-02T08:00:00Z' }),
@@ -20,7 +21,10 @@ const REFUSED_FILES = [
 test('GPX import', async ({ phone, captureScreen }) => {
   const { t } = phone;
   const account = await createAccount();
-  await createHorse(account);
+  const horse = await createHorse(account);
+  // Earns the first awards beforehand, so that no celebration covers the list.
+  await createGpsRide(account, { horseId: horse.id });
+  await createManualSession(account, { horseId: horse.id });
   await createHorse(account, { name: 'Glói från Ekbacken' });
   await phone.launch(account);
   await phone.openLink('import');

@@ -1,4 +1,5 @@
 import contactsIcon from '@iconify-icons/mdi/account-multiple-plus-outline';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -47,6 +48,7 @@ function ContactRow({ contact, isChosen, onChange }) {
 /** The rider's contacts as switches. Those chosen when the list opened stay at the top. */
 export function ContactList() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { liveShare } = useUserRuntime();
   const { showToast } = useToast();
   const query = useRiderSearch('');
@@ -79,6 +81,10 @@ export function ContactList() {
           icon={contactsIcon}
           title={t('live.sheet.noContacts.title')}
           message={t('live.sheet.noContacts.message')}
+          action={{
+            label: t('live.sheet.noContacts.action'),
+            onPress: () => navigation.navigate('Search'),
+          }}
         />
       );
     }

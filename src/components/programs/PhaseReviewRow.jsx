@@ -9,10 +9,10 @@ import { Metric } from '../Metric';
 import { Column, Row } from '../Stack';
 import { formatChange } from './formatChange';
 
-function ComparedMetric({ label, value, change }) {
+function ComparedMetric({ label, value, change, ...props }) {
   const { t } = useTranslation();
   return (
-    <Column isFlexible>
+    <Column {...props}>
       <Metric size="row" label={label} value={value} />
       {change ? (
         <AppText
@@ -33,41 +33,45 @@ export function PhaseReviewRow({ phase, maxSpeedMs }) {
   const { formatElapsedTime, formatSpeed } = useFormatters();
   const styles = useStyles();
   const { colors } = useTheme();
-  const hasSpeed = phase.avgSpeedMs !== null;
   const fill = {
     width: `${maxSpeedMs > 0 ? (100 * phase.avgSpeedMs) / maxSpeedMs : 0}%`,
     backgroundColor: colors.gait[phase.gait] ?? colors.secondaryText,
   };
   const formatSeconds = change => t('programs.review.durationChange', { change });
+  const name = <AppText variant="bodyStrong">{getPhaseName(t, phase.phaseId)}</AppText>;
+  const duration = {
+    value: formatElapsedTime(phase.durationS),
+    change: formatChange(phase.durationChangeS, formatSeconds),
+  };
 
+  if (phase.avgSpeedMs === null) {
+    return (
+      <Row gap="md" style={styles.row}>
+        <Column isFlexible>{name}</Column>
+        <ComparedMetric align="flex-end" {...duration} />
+      </Row>
+    );
+  }
   return (
     <Column gap="sm" style={styles.row}>
-      <AppText variant="bodyStrong">{getPhaseName(t, phase.phaseId)}</AppText>
-      {hasSpeed ? (
-        <View aria-hidden style={styles.bar}>
-          <View style={[styles.bar, fill]} />
-        </View>
-      ) : null}
+      {name}
+      <View aria-hidden style={styles.bar}>
+        <View style={[styles.bar, fill]} />
+      </View>
       <Row gap="sm" align="flex-start">
+        <ComparedMetric isFlexible label={t('programs.review.time')} {...duration} />
         <ComparedMetric
-          label={t('programs.review.time')}
-          value={formatElapsedTime(phase.durationS)}
-          change={formatChange(phase.durationChangeS, formatSeconds)}
+          isFlexible
+          label={t('programs.review.speed')}
+          value={formatSpeed(phase.avgSpeedMs)}
+          change={formatChange(phase.speedChangeMs, formatSpeed)}
         />
-        {hasSpeed ? (
-          <>
-            <ComparedMetric
-              label={t('programs.review.speed')}
-              value={formatSpeed(phase.avgSpeedMs)}
-              change={formatChange(phase.speedChangeMs, formatSpeed)}
-            />
-            <ComparedMetric
-              label={t('programs.review.variation')}
-              value={t('programs.review.variationValue', { speed: formatSpeed(phase.speedStdDev) })}
-              change={formatChange(phase.speedStdDevChange, formatSpeed)}
-            />
-          </>
-        ) : null}
+        <ComparedMetric
+          isFlexible
+          label={t('programs.review.variation')}
+          value={t('programs.review.variationValue', { speed: formatSpeed(phase.speedStdDev) })}
+          change={formatChange(phase.speedStdDevChange, formatSpeed)}
+        />
       </Row>
     </Column>
   );

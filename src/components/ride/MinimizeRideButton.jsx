@@ -5,15 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { RoundIconButton } from '../RoundIconButton';
 
 /** Returns to the tabs while the ride goes on. */
-export function MinimizeRideButton({ variant }) {
+export function MinimizeRideButton({ size }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <RoundIconButton
       icon={chevronDownIcon}
       label={t('record.minimize')}
-      variant={variant}
-      hitSlop={10}
+      size={size}
+      hitSlop={size === 'saddle' ? 0 : 10}
       onPress={() => navigation.popTo('Tabs')}
     />
   );

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -22,8 +23,10 @@ export function FreeRideView() {
   const { radii, sizes, spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompact();
+  const [overlayHeight, setOverlayHeight] = useState(sizes.target);
   const mapPadding = {
-    top: insets.top + sizes.target + spacing.xxxl,
+    // A small phone has no room for the track below a banner.
+    top: insets.top + (isCompact ? sizes.target : overlayHeight) + spacing.xxxl,
     bottom: radii.hero + spacing.xxl + (isCompact ? 0 : sizes.saddleTarget + spacing.xxl),
     left: spacing.xxxl,
     right: spacing.xxxl,
@@ -35,7 +38,11 @@ export function FreeRideView() {
       <View style={styles.mapArea}>
         <RideMap {...mapProps} />
         <RideCacheControls style={styles.cacheControls} />
-        <Column gap="sm" style={[styles.mapOverlay, { top: insets.top + spacing.sm }]}>
+        <Column
+          gap="sm"
+          style={[styles.mapOverlay, { top: insets.top + spacing.sm }]}
+          onLayout={({ nativeEvent }) => setOverlayHeight(nativeEvent.layout.height)}
+        >
           <Row gap="sm">
             <MinimizeRideButton />
             <GpsPill />

@@ -1,6 +1,7 @@
 import removeIcon from '@iconify-icons/mdi/close';
 import refusedIcon from '@iconify-icons/mdi/file-alert-outline';
 import fileIcon from '@iconify-icons/mdi/file-outline';
+import retryIcon from '@iconify-icons/mdi/file-refresh-outline';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,22 +14,25 @@ import { hasRoutePreview, RoutePreview } from '../../components/sessions/RoutePr
 import { Column } from '../../components/Stack';
 import { translateError } from '../../i18n/translateError';
 import { useFormatters } from '../../i18n/useFormatters';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, useTheme } from '../../theme';
 
 const THUMBNAIL_SIZE = 60;
+const FILE_TILE = { icon: fileIcon, color: 'secondaryText', fill: 'mutedSurface' };
+const ERROR_TILES = {
+  refused: { icon: refusedIcon, color: 'dangerText', fill: 'dangerTint' },
+  failed: { icon: retryIcon, color: 'warningText', fill: 'warningTint' },
+};
 
-function Thumbnail({ item: { preview, error } }) {
+function Thumbnail({ item: { preview, status } }) {
   const styles = useStyles();
+  const { colors } = useTheme();
   if (preview && hasRoutePreview(preview)) {
     return <RoutePreview session={preview} isThumbnail style={styles.thumbnail} />;
   }
+  const { icon, color, fill } = ERROR_TILES[status] ?? FILE_TILE;
   return (
-    <View style={[styles.thumbnail, styles.iconTile, error && styles.errorTile]}>
-      <Icon
-        icon={error ? refusedIcon : fileIcon}
-        size={28}
-        color={error ? 'dangerText' : 'secondaryText'}
-      />
+    <View style={[styles.thumbnail, styles.iconTile, { backgroundColor: colors[fill] }]}>
+      <Icon icon={icon} size={28} color={color} />
     </View>
   );
 }
@@ -38,7 +42,7 @@ function describeStatus(t, { status, error, preview }) {
     case 'refused':
       return { color: 'dangerText', text: t(`gpx.refusals.${error.code}`) };
     case 'failed':
-      return { color: 'dangerText', text: translateError(t, error) };
+      return { color: 'warningText', text: translateError(t, error) };
     case 'ready':
       return preview.untimedPointCount > 0
         ? {
@@ -98,14 +102,9 @@ export const ImportItemRow = memo(function ImportItemRowView({ item, onRemove })
   );
 });
 
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ radii, spacing }) => ({
   card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.md },
-  iconTile: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.mutedSurface,
-  },
-  errorTile: { backgroundColor: colors.dangerTint },
+  iconTile: { alignItems: 'center', justifyContent: 'center' },
   removeButton: { marginHorizontal: -spacing.sm },
 }));

@@ -13,6 +13,15 @@ import { RoundIconButton } from '../../components/RoundIconButton';
 import { Column, Row } from '../../components/Stack';
 import { createThemedStyles, useTheme } from '../../theme';
 
+/** The field is too narrow for a sentence, so every error is just the allowed range. */
+function buildDurationRules(t) {
+  const limits = PHASE_DURATION_LIMITS_S;
+  const { validate } = buildNumberRules(t, { ...limits, isRequired: true, isInteger: true });
+  return {
+    validate: text => validate(text) === true || t('programs.picker.durationRange', limits),
+  };
+}
+
 /** `durationField` is the `{control, name}` of the phase's duration, or null in track mode. */
 export function PhaseEditorRow({ phaseId, durationField, isFirst, onMoveUp }) {
   const { t } = useTranslation();
@@ -34,11 +43,7 @@ export function PhaseEditorRow({ phaseId, durationField, isFirst, onMoveUp }) {
           label={t('programs.picker.duration', { name })}
           unit={t('programs.picker.seconds')}
           keyboardType="number-pad"
-          rules={buildNumberRules(t, {
-            ...PHASE_DURATION_LIMITS_S,
-            isRequired: true,
-            isInteger: true,
-          })}
+          rules={buildDurationRules(t)}
           style={styles.duration}
         />
       ) : (

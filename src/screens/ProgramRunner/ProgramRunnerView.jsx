@@ -14,6 +14,7 @@ import { useRecorderState } from '../../components/ride/useRecorderState';
 import { RoundIconButton } from '../../components/RoundIconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { Column } from '../../components/Stack';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useUserRuntime } from '../../runtime/contexts';
 import { HoldButton } from './HoldButton';
@@ -67,7 +68,7 @@ export function ProgramRunnerView({ notices, controls, headerAction }) {
     </ScreenHeader>
   );
   const footer = (
-    <>
+    <Column gap="md">
       {isBetweenRuns && !isPaused ? (
         <Button
           size="saddle"
@@ -77,7 +78,7 @@ export function ProgramRunnerView({ notices, controls, headerAction }) {
         />
       ) : null}
       {controls}
-    </>
+    </Column>
   );
 
   return (

@@ -1,6 +1,7 @@
 import bellOffIcon from '@iconify-icons/mdi/bell-off-outline';
 import gpsOffIcon from '@iconify-icons/mdi/crosshairs-off';
 import pauseIcon from '@iconify-icons/mdi/pause';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
@@ -11,13 +12,18 @@ import { useServices } from '../../runtime/contexts';
 
 function WarmUpNotices({ program }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { deepLinks } = useServices();
   const hasNoSignal = useRecorderState(state => state.gpsQuality === 'lost');
   const isActionAvailable = useRunnerState(state => state.isLockScreenActionAvailable);
   return (
     <>
       {hasNoSignal && program.cueMode === 'track' ? (
-        <Banner icon={gpsOffIcon} message={t('programs.runner.gpsMissing')} />
+        <Banner
+          icon={gpsOffIcon}
+          message={t('programs.runner.gpsMissing')}
+          onPress={() => navigation.navigate('ProgramPicker')}
+        />
       ) : null}
       <MissingVoiceBanner />
       {program.hasHold && !isActionAvailable ? (

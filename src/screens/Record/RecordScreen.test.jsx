@@ -75,7 +75,9 @@ test('names the plan item', async () => {
 test('starts with a companion found by search', async () => {
   const companion = buildUser({ id: 'user-2', displayName: 'Maja Lind' });
   const { user, pressButton, getRideState } = await renderRideApp({
-    handlers: { 'GET /users': { items: [companion], nextCursor: null } },
+    handlers: {
+      'GET /users': ({ params }) => ({ items: params.q ? [companion] : [], nextCursor: null }),
+    },
   });
   await pressButton(/Ridsällskap/);
   await user.paste(screen.getByRole('searchbox'), 'Maja');
