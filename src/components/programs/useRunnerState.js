@@ -1,7 +1,6 @@
-import { useStore } from 'zustand';
-
+import { useForegroundStore } from '../../hooks/useForegroundStore';
 import { useUserRuntime } from '../../runtime/contexts';
 
-export function useRunnerState(selector) {
-  return useStore(useUserRuntime().programRunner.store, selector);
+export function useRunnerState(selectValue) {
+  return useForegroundStore(useUserRuntime().programRunner.store, selectValue);
 }

@@ -1,29 +1,6 @@
-import { useCallback, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
-
+import { useForegroundStore } from '../../hooks/useForegroundStore';
 import { useUserRuntime } from '../../runtime/contexts';
 
-/**
- * Returns `selectValue(state)` of the recorder's store, which must be a stable value. Changes cause
- * no render while the app is in the background, where it spends most of a ride.
- */
 export function useRecorderState(selectValue) {
-  const { store } = useUserRuntime().recorder;
-  const subscribe = useCallback(
-    listener => {
-      function notifyInForeground() {
-        if (AppState.currentState !== 'background') {
-          listener();
-        }
-      }
-      const unsubscribe = store.subscribe(notifyInForeground);
-      const subscription = AppState.addEventListener('change', listener);
-      return () => {
-        unsubscribe();
-        subscription.remove();
-      };
-    },
-    [store],
-  );
-  return useSyncExternalStore(subscribe, () => selectValue(store.getState()));
+  return useForegroundStore(useUserRuntime().recorder.store, selectValue);
 }
