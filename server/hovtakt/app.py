@@ -2,6 +2,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 
 from hovtakt.body_limit import BodyLimitMiddleware
@@ -40,6 +41,8 @@ def create_api() -> FastAPI:
         redoc_url=None,
     )
     app.add_middleware(BodyLimitMiddleware)
+    # A smaller body fits one packet, and higher levels save little for several times the work.
+    app.add_middleware(GZipMiddleware, minimum_size=1200, compresslevel=1)
     app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     register_error_handler(app)
