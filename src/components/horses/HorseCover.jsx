@@ -14,13 +14,17 @@ import { PictureShade } from './PictureShade';
 
 const STATUS_BAR_OPACITIES = [0.55, 0];
 const CAPTION_OPACITIES = [0, 0.55, 0.75, 0.9, 1];
+// The nearest hill is at least this tall on the narrowest card, so the text lies on one colour.
+const HILL_OVERLAP = 54;
+
+const getGroundColor = horseId => selectById(HORSE_PALETTES, horseId).hills.at(-1);
 
 /** Fills the parent with `photo`, over the landscape that belongs to `horseId`. */
 export function HorsePicture({ horseId, photo }) {
   const palette = selectById(HORSE_PALETTES, horseId);
   return (
     <>
-      <Landscape palette={palette} groundColor={palette.hills.at(-1)} />
+      <Landscape palette={palette} groundColor={getGroundColor(horseId)} />
       {photo ? <Photo photo={photo} style={StyleSheet.absoluteFill} /> : null}
     </>
   );
@@ -38,14 +42,19 @@ export function HorseCover({ horse, nameRole, style, captionStyle, children }) {
     horse.registryId,
   ];
   return (
-    <View style={[styles.cover, style]}>
-      <HorsePicture horseId={horse.id} photo={horse.photo} />
+    <View style={[styles.cover, { backgroundColor: getGroundColor(horse.id) }, style]}>
+      <View style={styles.landscape}>
+        <HorsePicture horseId={horse.id} />
+      </View>
       {horse.photo ? (
-        <PictureShade opacities={STATUS_BAR_OPACITIES} style={styles.topShade} />
+        <>
+          <Photo photo={horse.photo} style={StyleSheet.absoluteFill} />
+          <PictureShade opacities={STATUS_BAR_OPACITIES} style={styles.topShade} />
+        </>
       ) : null}
       {children}
       <View style={[styles.caption, captionStyle]}>
-        <PictureShade opacities={CAPTION_OPACITIES} />
+        {horse.photo ? <PictureShade opacities={CAPTION_OPACITIES} /> : null}
         <AppText
           role={nameRole}
           variant={isCompact ? 'heading' : 'title'}
@@ -62,12 +71,9 @@ export function HorseCover({ horse, nameRole, style, captionStyle, children }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, spacing }) => ({
-  cover: {
-    justifyContent: 'flex-end',
-    overflow: 'hidden',
-    backgroundColor: colors.pictureShade,
-  },
+const useStyles = createThemedStyles(({ spacing }) => ({
+  cover: { overflow: 'hidden' },
+  landscape: { flexGrow: 1, marginBottom: -spacing.xxxl - HILL_OVERLAP },
   topShade: { bottom: '70%' },
   caption: { gap: 2, padding: spacing.lg, paddingTop: spacing.xxxl },
 }));

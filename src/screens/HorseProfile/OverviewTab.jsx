@@ -25,7 +25,9 @@ import { WeeklyStatisticsCard } from './WeeklyStatisticsCard';
 
 const LATEST_SESSION_COUNT = 3;
 
+/** Absent for a horse without training, where an empty chart would hide the first action. */
 function WeeklyStatistics({ horse }) {
+  const isDiaryEmpty = useHorseSessions(horse.id).data?.length === 0;
   const skeleton = (
     <LoadingSkeleton>
       <SkeletonBlock height={240} />
@@ -33,7 +35,11 @@ function WeeklyStatistics({ horse }) {
   );
   return (
     <QueryBoundary query={useWeeklyStatistics(horse.id)} skeleton={skeleton}>
-      {weeks => <WeeklyStatisticsCard weeks={weeks} />}
+      {weeks =>
+        isDiaryEmpty && weeks.every(week => week.distanceM === 0) ? null : (
+          <WeeklyStatisticsCard weeks={weeks} />
+        )
+      }
     </QueryBoundary>
   );
 }

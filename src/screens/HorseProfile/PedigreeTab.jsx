@@ -1,3 +1,4 @@
+import { getShortHorseName } from '../../data/horses/horseNames';
 import pencilIcon from '@iconify-icons/mdi/pencil-outline';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,17 @@ import { createThemedStyles } from '../../theme';
 
 const LINE_WIDTH = 2;
 
+function AncestorName({ name }) {
+  const shortName = getShortHorseName(name);
+  const origin = name.slice(shortName.length).trim();
+  return (
+    <View>
+      <AppText variant="bodyStrong">{shortName}</AppText>
+      {origin ? <AppText variant="caption">{origin}</AppText> : null}
+    </View>
+  );
+}
+
 function AncestorNode({ horse, relation, isParent = false }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -22,12 +34,11 @@ function AncestorNode({ horse, relation, isParent = false }) {
       <AppText variant="caption" color={name ? 'accentText' : 'secondaryText'}>
         {t(`horses.ancestors.${relation}`)}
       </AppText>
-      <AppText
-        variant={isParent ? 'bodyStrong' : 'control'}
-        color={name ? 'text' : 'secondaryText'}
-      >
-        {name ?? t('horses.pedigree.unknown')}
-      </AppText>
+      {name ? (
+        <AncestorName name={name} />
+      ) : (
+        <AppText variant="secondary">{t('horses.pedigree.unknown')}</AppText>
+      )}
     </View>
   );
 }

@@ -13,7 +13,7 @@ import { createThemedStyles } from '../../theme';
 
 const AVATAR_SIZE = 48;
 
-export function NotificationRow({ notification, isUnread, onPress }) {
+export function NotificationRow({ notification, isUnread, isDateShown, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatRelativeDate, formatTime } = useFormatters();
@@ -42,7 +42,7 @@ export function NotificationRow({ notification, isUnread, onPress }) {
           </AppText>
         ) : null}
         <AppText variant="caption" color={isUnread ? 'accentText' : 'secondaryText'}>
-          {time}
+          {isDateShown ? time : formatTime(createdAt)}
         </AppText>
       </Column>
       {isUnread ? <View style={styles.unreadMark} /> : null}

@@ -53,6 +53,7 @@ export function NotificationsScreen({ navigation }) {
         <NotificationRow
           notification={item}
           isUnread={unreadIds.includes(item.id)}
+          isDateShown={period === 'earlier'}
           onPress={() => pendingLink.setState({ url: item.url })}
         />
       </Column>

@@ -1,3 +1,5 @@
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Stack';
 import plusIcon from '@iconify-icons/mdi/plus';
 import trophyIcon from '@iconify-icons/mdi/trophy';
 import { useTranslation } from 'react-i18next';
@@ -24,10 +26,14 @@ function ResultCard({ result, isBest, onPress }) {
   return (
     <Card padding="rows">
       <ListRow
-        icon={isBest ? trophyIcon : null}
         title={result.event}
         subtitle={`${t(`merits.rounds.${result.round}`)} · ${formatShortDate(result.date)}`}
-        trailing={<Metric value={formatNumber(result.score, 2)} />}
+        trailing={
+          <Row gap="sm">
+            {isBest ? <Icon icon={trophyIcon} size={20} color="accentText" /> : null}
+            <Metric value={formatNumber(result.score, 2)} />
+          </Row>
+        }
         onPress={onPress}
       />
     </Card>
