@@ -1,6 +1,6 @@
 import { createAccount, signInToDemoAccount } from '../support/accounts';
 import { test } from '../support/fixtures';
-import { addHorseMember, createHorse } from '../support/horses';
+import { addHorseMember, createHorse, launchHorseProfile } from '../support/horses';
 import { createWeekPlan, dragRow, getPlanRow } from '../support/plan';
 
 async function openPlan(phone, account) {
@@ -78,6 +78,30 @@ test('long names and dragging', async ({ phone, captureScreen }) => {
 
   await dragRow(phone, getPlanRow(phone, 'Stretching'), getPlanRow(phone, 'Tempoväxlingar'));
   await captureScreen('plan-dragging');
+});
+
+test('today on the profile, and a refused tick', async ({ phone, captureScreen }) => {
+  const { t } = phone;
+  const [owner, member] = await Promise.all([createAccount(), createAccount()]);
+  const horse = await createHorse(owner);
+  await addHorseMember({ owner, member, horse, role: 'coowner' });
+  await createWeekPlan(owner, horse);
+  await launchHorseProfile(phone, member, horse);
+  await phone.getByRole('button', t('plan.rideNow')).scrollIntoViewIfNeeded();
+  await captureScreen('plan-today-on-profile');
+
+  await getPlanRow(phone, 'Töltpass').click();
+  await phone.getByRole('button', t('plan.nextWeek')).waitFor();
+  await phone.setOnline(false);
+  await phone.getByRole('checkbox', 'Töltpass').click();
+  await addHorseMember({ owner, member, horse, role: 'rider' });
+  await phone.setOnline(true);
+  const banner = phone.getByText(t('plan.outbox.tickRejected', { title: 'Töltpass' }));
+  await banner.scrollIntoViewIfNeeded();
+  await captureScreen('plan-tick-refused');
+
+  await banner.click();
+  await captureScreen('plan-tick-refused-cause');
 });
 
 test('no horses', async ({ phone, captureScreen }) => {

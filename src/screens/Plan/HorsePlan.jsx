@@ -1,3 +1,4 @@
+import { RejectedTickBanner } from './RejectedTickBanner';
 import emptyIcon from '@iconify-icons/mdi/calendar-blank-outline';
 import todayIcon from '@iconify-icons/mdi/calendar-today';
 import { useState } from 'react';
@@ -11,10 +12,9 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { useToast } from '../../components/overlays/Toast';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
-import { SyncStatusBanner } from '../../components/sync/SyncStatusBanner';
 import fieldLimits from '../../data/fieldLimits.json';
 import { hasPermission } from '../../data/horses/permissions';
-import { usePlanWeek, useRejectedTick } from '../../data/plans/hooks';
+import { usePlanWeek } from '../../data/plans/hooks';
 import { useToday } from '../../hooks/useClockValue';
 import { addDays, countDaysBetween, getWeekStart } from '../../i18n/dates';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -36,7 +36,6 @@ export function HorsePlan({ horse, horsePicker, weekOffset, onWeekOffsetChange }
   const today = useToday();
   const weekStart = addDays(getWeekStart(today), weekOffset * 7);
   const weekQuery = usePlanWeek({ horseId: horse.id, weekStart });
-  const rejectedTick = useRejectedTick();
   const [editedItem, setEditedItem] = useState(null);
   const canManage = hasPermission(horse, 'manage_plan');
   const isEditable = canManage && weekOffset >= 0;
@@ -92,7 +91,7 @@ export function HorsePlan({ horse, horsePicker, weekOffset, onWeekOffsetChange }
     >
       {horsePicker}
       <OfflineBanner query={weekQuery} />
-      {rejectedTick ? <SyncStatusBanner recordId={rejectedTick.recordId} /> : null}
+      <RejectedTickBanner />
       {weekOffset === 0 ? null : (
         <Banner
           tone="accent"

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { buildErrorReply, NETWORK_FAILURE } from '../../../test/createFakeApi';
 import { buildHorse, HORSE_ID } from '../../../test/factories/horses';
@@ -12,6 +13,11 @@ import { renderApp } from '../../../test/renderApp';
 
 const PUT_PLAN = `PUT /horses/${HORSE_ID}/plans/2027-01-11`;
 const POST_TICK = `POST /plan-items/${PLAN_ITEM_ID}/tick`;
+
+// Auto-scrolling during a drag subscribes to the native view tag, which the test renderer lacks.
+beforeAll(() => {
+  jest.spyOn(ScrollView.prototype, 'getScrollableNode').mockReturnValue(1);
+});
 
 async function renderPlan({ role, handlers } = {}) {
   const app = await renderApp({
@@ -46,6 +52,16 @@ test('a confirmed tick stays when the connection drops before the refetch', asyn
   await waitFor(() => expect(userRuntime.sync.outbox.store.getState()).toEqual([]));
 
   expect(screen.getByRole('checkbox', { name: 'Töltpass' })).toBeChecked();
+});
+
+test('a refused tick is explained by the name of its item', async () => {
+  const { user } = await renderPlan({
+    handlers: { [POST_TICK]: buildErrorReply(403, 'forbidden') },
+  });
+
+  await user.press(screen.getByRole('checkbox', { name: 'Töltpass' }));
+
+  expect(await screen.findByText('”Töltpass” kunde inte bockas av.')).toBeOnTheScreen();
 });
 
 test('a week that begins offline repeats the plan unticked', async () => {
