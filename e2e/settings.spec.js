@@ -75,3 +75,23 @@ test('a new password signs out the other phone', async ({ phone, openPhone }) =>
 
   await expect(otherPhone.getByText(otherPhone.t('account.expired'))).toBeVisible();
 });
+
+test('each row opens its screen', async ({ phone }) => {
+  const headingsByRow = {
+    'Redigera profil': 'Redigera profil',
+    Notisinställningar: 'Notisinställningar',
+    'Blockerade ryttare': /^Blockerade/,
+    Synkkö: 'Synkkö',
+    'Importera ritter': /^Importera/,
+    'Ladda ner mina data': 'Ladda ner mina data',
+    Integritet: 'Integritet',
+    'Radera konto': 'Radera konto',
+  };
+  await launchSettings(phone, await createAccount());
+
+  for (const [row, heading] of Object.entries(headingsByRow)) {
+    await phone.getByText(row).click();
+    await expect(phone.getByRole('heading', heading)).toBeVisible();
+    await phone.pressButton(/^(Tillbaka|Stäng)$/);
+  }
+});

@@ -1,13 +1,10 @@
+import { FormScreen } from '../../components/forms/FormScreen';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { EmailField, normalizeEmail, PasswordField } from '../../components/forms/CredentialFields';
-import { FormError } from '../../components/forms/FormError';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import { useSendEmailLink } from '../../data/auth/hooks';
 import { useChangeEmail, useMe } from '../../data/me/hooks';
 
@@ -35,18 +32,12 @@ export function AccountEmailScreen({ navigation }) {
   );
 
   return (
-    <Screen
-      header={<ScreenHeader title={t('settings.email.title')} />}
-      footer={
-        <>
-          <FormError error={isChanged ? changeEmail.error : sendLink.error} />
-          <Button
-            label={t(isChanged ? 'settings.email.changeAndSend' : 'settings.sendLink')}
-            isBusy={changeEmail.isPending || sendLink.isPending}
-            onPress={handleEmailSubmit}
-          />
-        </>
-      }
+    <FormScreen
+      title={t('settings.email.title')}
+      dismissal="back"
+      submitLabel={t(isChanged ? 'settings.email.changeAndSend' : 'settings.sendLink')}
+      mutation={isChanged ? changeEmail : sendLink}
+      onSubmit={handleEmailSubmit}
     >
       <AppText color="secondaryText">{t('settings.email.message')}</AppText>
       <EmailField control={control} hint={t('settings.email.hint')} />
@@ -58,6 +49,6 @@ export function AccountEmailScreen({ navigation }) {
           onSubmitEditing={handleEmailSubmit}
         />
       ) : null}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { FormScreen } from '../../components/forms/FormScreen';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,11 +7,8 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { PasswordField } from '../../components/forms/CredentialFields';
-import { FormError } from '../../components/forms/FormError';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { useToast } from '../../components/overlays/Toast';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import { useChangePassword } from '../../data/me/hooks';
 
 /** Asks for the current password unless there is a `reason`. `resetAction` mails a reset link. */
@@ -43,18 +41,12 @@ export function PasswordForm({ reason, resetAction }) {
   }
 
   return (
-    <Screen
-      header={<ScreenHeader title={t(`settings.password.${reason ? 'choose' : 'change'}`)} />}
-      footer={
-        <>
-          <FormError error={changePassword.error} />
-          <Button
-            label={t('settings.password.save')}
-            isBusy={changePassword.isPending}
-            onPress={handlePasswordSubmit}
-          />
-        </>
-      }
+    <FormScreen
+      title={t(`settings.password.${reason ? 'choose' : 'change'}`)}
+      dismissal="back"
+      submitLabel={t('settings.password.save')}
+      mutation={changePassword}
+      onSubmit={handlePasswordSubmit}
     >
       {reason === 'revoked' ? (
         <Banner tone="accent" message={t('settings.password.revoked')} />
@@ -86,6 +78,6 @@ export function PasswordForm({ reason, resetAction }) {
           onPress={handleForgotPress}
         />
       ) : null}
-    </Screen>
+    </FormScreen>
   );
 }

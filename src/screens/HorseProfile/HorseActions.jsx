@@ -1,5 +1,5 @@
+import { MenuButton } from '../../components/overlays/MenuButton';
 import membersIcon from '@iconify-icons/mdi/account-multiple-outline';
-import moreIcon from '@iconify-icons/mdi/dots-horizontal';
 import leaveIcon from '@iconify-icons/mdi/exit-to-app';
 import importIcon from '@iconify-icons/mdi/file-import-outline';
 import pencilIcon from '@iconify-icons/mdi/pencil-outline';
@@ -9,7 +9,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet } from '../../components/overlays/ActionSheet';
 import { useConfirmation } from '../../components/overlays/ConfirmationDialog';
 import { useToast } from '../../components/overlays/Toast';
 import { RoundIconButton } from '../../components/RoundIconButton';
@@ -26,7 +25,7 @@ export function HorseActions({ horse }) {
   const { userId } = useUserRuntime();
   const requestConfirmation = useConfirmation();
   const { showErrorToast } = useToast();
-  const [openSheet, setOpenSheet] = useState(null);
+  const [isTransferSheetOpen, setIsTransferSheetOpen] = useState(false);
   const exitOptions = {
     onSuccess: () => navigation.isFocused() && navigation.goBack(),
     onError: showErrorToast,
@@ -34,7 +33,6 @@ export function HorseActions({ horse }) {
   const deleteHorse = useDeleteHorse(horse.id, exitOptions);
   const removeMember = useRemoveHorseMember(horse.id, exitOptions);
   const canEdit = hasPermission(horse, 'edit');
-  const closeSheet = () => setOpenSheet(null);
 
   /** `permission` also names the action's strings. */
   function buildDestructiveAction(permission, icon, runAction) {
@@ -69,7 +67,7 @@ export function HorseActions({ horse }) {
     hasPermission(horse, 'transfer') && {
       label: t('horses.transfer.action'),
       icon: transferIcon,
-      onPress: () => setOpenSheet('transfer'),
+      onPress: () => setIsTransferSheetOpen(true),
     },
     buildDestructiveAction('leave', leaveIcon, () => removeMember.mutate(userId)),
     buildDestructiveAction('delete', deleteIcon, () => deleteHorse.mutate()),
@@ -85,17 +83,15 @@ export function HorseActions({ horse }) {
           onPress={() => navigation.navigate('HorseForm', { horseId: horse.id })}
         />
       ) : null}
-      <RoundIconButton
-        icon={moreIcon}
+      <MenuButton
+        title={horse.name}
+        actions={actions}
         variant="overlay"
-        label={t('common.moreActions')}
         isDisabled={deleteHorse.isPending || removeMember.isPending}
-        onPress={() => setOpenSheet('menu')}
       />
-      {openSheet === 'menu' ? (
-        <ActionSheet title={horse.name} actions={actions} onClose={closeSheet} />
+      {isTransferSheetOpen ? (
+        <TransferSheet horse={horse} onClose={() => setIsTransferSheetOpen(false)} />
       ) : null}
-      {openSheet === 'transfer' ? <TransferSheet horse={horse} onClose={closeSheet} /> : null}
     </>
   );
 }

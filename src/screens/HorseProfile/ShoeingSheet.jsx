@@ -1,3 +1,4 @@
+import { FormSheet } from '../../components/forms/FormSheet';
 import minusIcon from '@iconify-icons/mdi/minus';
 import plusIcon from '@iconify-icons/mdi/plus';
 import { useController, useForm } from 'react-hook-form';
@@ -5,11 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Field } from '../../components/forms/Field';
-import { FormError } from '../../components/forms/FormError';
-import { useDiscardConfirmation } from '../../components/forms/useDiscardGuard';
 import { PastDateField } from '../../components/horses/PastDateField';
 import { Metric } from '../../components/Metric';
-import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { RoundIconButton } from '../../components/RoundIconButton';
 import { Row } from '../../components/Stack';
 import fieldLimits from '../../data/fieldLimits.json';
@@ -51,7 +49,6 @@ function IntervalField({ control }) {
 export function ShoeingSheet({ horse, onClose }) {
   const { t } = useTranslation();
   const today = useToday();
-  const confirmDiscard = useDiscardConfirmation();
   const updateHorse = useUpdateHorse(horse.id);
   const { control, handleSubmit, formState } = useForm({
     defaultValues: {
@@ -59,31 +56,18 @@ export function ShoeingSheet({ horse, onClose }) {
       shoeingIntervalDays: horse.shoeingIntervalDays ?? DEFAULT_SHOEING_INTERVAL_DAYS,
     },
   });
-  const { isDirty } = formState;
 
   const saveChanges = changes => updateHorse.mutate(changes, { onSuccess: onClose });
 
-  async function handleClose() {
-    if (!isDirty || (await confirmDiscard())) {
-      onClose();
-    }
-  }
-
   return (
-    <BottomSheet
+    <FormSheet
       title={t('horses.shoeing.title')}
       subtitle={t('horses.shoeing.reminderNote')}
-      onClose={handleClose}
-      footer={
-        <>
-          <FormError error={updateHorse.error} />
-          <Button
-            label={t('common.save')}
-            isBusy={updateHorse.isPending}
-            onPress={handleSubmit(saveChanges)}
-          />
-        </>
-      }
+      submitLabel={t('common.save')}
+      mutation={updateHorse}
+      isDirty={formState.isDirty}
+      onSubmit={handleSubmit(saveChanges)}
+      onClose={onClose}
     >
       <PastDateField control={control} name="lastShoeingDate" label={t('horses.shoeing.last')} />
       <IntervalField control={control} />
@@ -96,6 +80,6 @@ export function ShoeingSheet({ horse, onClose }) {
           onPress={() => saveChanges({ shoeingIntervalDays: null })}
         />
       ) : null}
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -1,23 +1,16 @@
+import { WatermarkCard } from '../../components/WatermarkCard';
 import horseshoeIcon from '@iconify-icons/mdi/horseshoe';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
 import { Metric } from '../../components/Metric';
 import { Row } from '../../components/Stack';
 import { useFormatters } from '../../i18n/useFormatters';
-import { createThemedStyles } from '../../theme';
 
 export function PeriodTotalsCard({ totals: { distanceM, durationS, sessionCount } }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { formatDuration, formatKilometres } = useFormatters();
   return (
-    <Card variant="accent" style={styles.card}>
-      <View style={styles.watermark}>
-        <Icon icon={horseshoeIcon} size={190} color="onFill" />
-      </View>
+    <WatermarkCard icon={horseshoeIcon}>
       <Metric
         isOnFill
         size="hero"
@@ -33,17 +26,6 @@ export function PeriodTotalsCard({ totals: { distanceM, durationS, sessionCount 
           value={formatDuration(durationS)}
         />
       </Row>
-    </Card>
+    </WatermarkCard>
   );
 }
-
-const useStyles = createThemedStyles(({ spacing }) => ({
-  card: { gap: spacing.sm, paddingHorizontal: spacing.xl, overflow: 'hidden' },
-  watermark: {
-    position: 'absolute',
-    top: -24,
-    right: -36,
-    opacity: 0.1,
-    transform: [{ rotate: '18deg' }],
-  },
-}));

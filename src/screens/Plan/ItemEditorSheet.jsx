@@ -1,14 +1,11 @@
+import { FormSheet } from '../../components/forms/FormSheet';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { ChipPicker } from '../../components/ChipPicker';
 import { Field } from '../../components/forms/Field';
-import { FormError } from '../../components/forms/FormError';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { useDiscardConfirmation } from '../../components/forms/useDiscardGuard';
 import { buildNumberRules, buildTextRules } from '../../components/forms/validationRules';
-import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { SegmentedPicker } from '../../components/SegmentedPicker';
 import { SESSION_TYPE_ICONS } from '../../components/sessions/sessionIcons';
 import fieldLimits from '../../data/fieldLimits.json';
@@ -29,7 +26,6 @@ function usePickerProps(control, name) {
 /** Edits `item`, or adds it if `week` does not have its id. */
 export function ItemEditorSheet({ week, item, onClose }) {
   const { t } = useTranslation();
-  const confirmDiscard = useDiscardConfirmation();
   const setWeekPlan = useSetWeekPlan(week);
   const { control, formState, handleSubmit, setValue } = useForm({
     defaultValues: {
@@ -44,7 +40,6 @@ export function ItemEditorSheet({ week, item, onClose }) {
   const dayProps = usePickerProps(control, 'day');
   const assigneeProps = usePickerProps(control, 'assigneeId');
   const durationText = useWatch({ control, name: 'durationMin' });
-  const { isDirty } = formState;
   const isNew = !week.items.some(({ id }) => id === item.id);
   const defaultTitle = t(`sessions.titles.${typeProps.value}`);
   const typeOptions = Object.keys(SESSION_TYPE_ICONS).map(type => ({
@@ -73,27 +68,15 @@ export function ItemEditorSheet({ week, item, onClose }) {
     setValue('durationMin', text, { shouldDirty: true, shouldValidate: true });
   }
 
-  async function handleClose() {
-    if (!isDirty || (await confirmDiscard())) {
-      onClose();
-    }
-  }
-
   return (
-    <BottomSheet
+    <FormSheet
       title={t(isNew ? 'plan.editor.addTitle' : 'plan.editor.editTitle')}
       subtitle={formatPlanScope(t, week)}
-      onClose={handleClose}
-      footer={
-        <>
-          <FormError error={setWeekPlan.error} />
-          <Button
-            label={t('common.save')}
-            isBusy={setWeekPlan.isPending}
-            onPress={handleSubmit(saveItem)}
-          />
-        </>
-      }
+      submitLabel={t('common.save')}
+      mutation={setWeekPlan}
+      isDirty={formState.isDirty}
+      onSubmit={handleSubmit(saveItem)}
+      onClose={onClose}
     >
       <SegmentedPicker label={t('plan.editor.type')} options={typeOptions} {...typeProps} />
       <FormTextField
@@ -123,6 +106,6 @@ export function ItemEditorSheet({ week, item, onClose }) {
         onChange={handleDurationPreset}
       />
       <AssigneeField horseId={week.horseId} {...assigneeProps} />
-    </BottomSheet>
+    </FormSheet>
   );
 }
