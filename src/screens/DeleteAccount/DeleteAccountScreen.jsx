@@ -1,3 +1,4 @@
+import { LoadingSkeleton, SkeletonBlock } from '../../components/LoadingSkeleton';
 import downloadIcon from '@iconify-icons/mdi/download-outline';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -11,6 +12,15 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useDeletionPreview } from '../../data/privacy/hooks';
 import { ConfirmDeletionSheet } from './ConfirmDeletionSheet';
 import { DeletionEffects } from './DeletionEffects';
+
+const SKELETON = (
+  <LoadingSkeleton>
+    <SkeletonBlock height={56} radius="sm" />
+    <SkeletonBlock height={226} />
+    <SkeletonBlock width={200} height={34} radius="sm" />
+    <SkeletonBlock height={84} />
+  </LoadingSkeleton>
+);
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
@@ -28,7 +38,7 @@ export function DeleteAccountScreen() {
 
   return (
     <Screen header={<ScreenHeader title={t('privacy.deletion.title')} />} footer={footer}>
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} skeleton={SKELETON}>
         {({ horses, statusToken }) => (
           <>
             <Banner

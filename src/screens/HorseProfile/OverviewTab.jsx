@@ -36,7 +36,7 @@ function WeeklyStatistics({ horse }) {
   return (
     <QueryBoundary query={useWeeklyStatistics(horse.id)} skeleton={skeleton}>
       {weeks =>
-        isDiaryEmpty && weeks.every(week => week.distanceM === 0) ? null : (
+        isDiaryEmpty && weeks.every(week => week.sessionCount === 0) ? null : (
           <WeeklyStatisticsCard weeks={weeks} />
         )
       }
