@@ -6,6 +6,7 @@ from uuid import UUID
 import pytest
 from sqlalchemy import text
 
+from hovtakt.awards.service import set_award_shared
 from hovtakt.blocks.service import block_user
 from hovtakt.engagement.comments import remove_comment
 from hovtakt.erasure.service import delete_account
@@ -15,6 +16,7 @@ from tests.factories.events import create_event
 from tests.factories.feed import like_item, post_comment, save_comment, save_post
 from tests.factories.horses import add_member
 from tests.factories.reports import post_report
+from tests.factories.sessions import save_session
 
 LOCK_WAIT_TIMEOUT_S = 60
 SELECT_LOCK_WAITER = text(
@@ -116,6 +118,22 @@ async def test_joining_during_deletion_of_the_organizer_is_a_404(
 
     response = await send_during(
         other_client.put(f"{challenge_path}/participation"), delete_account, user_id=user.id
+    )
+
+    assert response.status_code == 404
+
+
+async def test_like_during_unsharing_of_the_award_is_a_404(client, user, horse, send_during):
+    await save_session(client, horse)
+    [award] = (await client.get(f"/users/{user.id}/awards")).json()["reached"]
+    await client.put(f"/awards/{award['id']}/share")
+
+    response = await send_during(
+        like_item(client, award),
+        set_award_shared,
+        user=user,
+        award_id=UUID(award["id"]),
+        is_shared=False,
     )
 
     assert response.status_code == 404

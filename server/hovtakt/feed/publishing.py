@@ -7,9 +7,11 @@ from sqlalchemy import delete, update
 from sqlalchemy.dialects.postgresql import insert
 
 from hovtakt.context import Context
+from hovtakt.database import lock_id
 from hovtakt.errors import ConflictError
 from hovtakt.feed.models import FeedItem, FeedItemKind
 from hovtakt.feed.notifications import build_item_key
+from hovtakt.live_shares.session_ids import require_unreserved_id
 from hovtakt.merits.models import CompetitionResult, Merit
 from hovtakt.notifications.sending import withdraw_notifications
 from hovtakt.sessions.models import TrainingSession
@@ -32,6 +34,7 @@ async def publish_item(
     horse_id: UUID | None = None,
 ) -> None:
     """Raise a 409 if an item has `subject_id`, since clients choose the ids of all kinds."""
+    await require_unreserved_id(context.db_session, record_id=subject_id, user_id=author_id)
     item_id = await context.db_session.scalar(
         _INSERT_ITEM,
         {
@@ -50,6 +53,7 @@ async def publish_item(
 
 async def withdraw_item(context: Context, *, item_id: UUID) -> None:
     """Remove an item with its likes, comments and notifications. Its subject stays."""
+    await lock_id(context.db_session, item_id)
     await context.db_session.execute(delete(FeedItem).where(FeedItem.id == item_id))
     await withdraw_notifications(context, key=build_item_key(item_id))
 

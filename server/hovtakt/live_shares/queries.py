@@ -21,7 +21,7 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from hovtakt.blocks.models import Block
+from hovtakt.blocks.access import is_pair_unblocked
 from hovtakt.live_shares.limits import RETENTION_PERIOD
 from hovtakt.live_shares.models import LiveShare, LiveViewer
 from hovtakt.users.models import User
@@ -35,8 +35,7 @@ IS_ACTIVE = LiveShare.end_reason.is_(None)
 # The access rule of both reads and deliveries. `is_user_visible` takes one viewer, not a batch.
 _IS_PERMITTED_VIEWER = and_(
     LiveViewer.session_id == LiveShare.session_id,
-    ~exists().where(Block.blocker_id == LiveShare.rider_id, Block.blocked_id == LiveViewer.user_id),
-    ~exists().where(Block.blocker_id == LiveViewer.user_id, Block.blocked_id == LiveShare.rider_id),
+    is_pair_unblocked(LiveShare.rider_id, LiveViewer.user_id),
     ~exists().where(User.id == LiveShare.rider_id, User.deleted_at.is_not(None)),
     ~exists().where(User.id == LiveViewer.user_id, User.deleted_at.is_not(None)),
 )

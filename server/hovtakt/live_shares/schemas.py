@@ -5,6 +5,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from hovtakt.coordinates import Latitude, Longitude
 from hovtakt.live_shares.limits import MAX_VIEWER_COUNT
 from hovtakt.schemas import RequestSchema, Schema
 from hovtakt.sessions.limits import RidingTime
@@ -35,8 +36,8 @@ class LiveShareEnd(RequestSchema):
 class ReportedPosition(Schema):
     """`t` is epoch ms on the phone's clock, which may be wrong, so `ageMs` dates the fix."""
 
-    lat: float = Field(ge=-90, le=90)
-    lng: float = Field(ge=-180, le=180)
+    lat: Latitude
+    lng: Longitude
     t: SafeInteger
     age_ms: int = Field(default=0, ge=0, le=MAX_AGE_MS)
     is_paused: bool = False
