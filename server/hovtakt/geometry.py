@@ -18,11 +18,11 @@ def calculate_distance_m(start: Coordinate, end: Coordinate) -> float:
     return 2 * EARTH_RADIUS_M * math.asin(math.sqrt(min(haversine, 1)))
 
 
-def is_within_radius(point: Coordinate, centre: Coordinate, radius_m: float) -> bool:
+def is_within_radius(point: Coordinate, center: Coordinate, radius_m: float) -> bool:
     # Latitude alone rules out most points of a track, at a fraction of the cost.
-    if abs(point[0] - centre[0]) * METRES_PER_DEGREE > radius_m:
+    if abs(point[0] - center[0]) * METRES_PER_DEGREE > radius_m:
         return False
-    return calculate_distance_m(point, centre) <= radius_m
+    return calculate_distance_m(point, center) <= radius_m
 
 
 def move_coordinate(origin: Coordinate, *, distance_m: float, bearing_rad: float) -> Coordinate:

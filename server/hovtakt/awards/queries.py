@@ -3,17 +3,17 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Date, DateTime, bindparam, cast, func, select, update
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hovtakt.awards.milestones import AwardMetric
 from hovtakt.awards.models import Award
 from hovtakt.awards.streaks import count_longest_streak
 from hovtakt.sessions.models import TrainingSession
+from hovtakt.sessions.periods import SESSION_WEEK_START
 from hovtakt.treat_caches.models import TreatCache, TreatCacheFind
 
 _USER_ID = bindparam("user_id", type_=Award.user_id.type)
-_WEEK_START = cast(func.date_trunc("week", cast(TrainingSession.local_date, DateTime)), Date)
 
 _TOTALS = {
     AwardMetric.SESSION_COUNT: func.count(),
@@ -31,7 +31,7 @@ _TOTALS = {
 # Built once, because it runs for every saved session.
 _PROGRESS_STATEMENT = select(
     select(func.array_agg(Award.kind)).where(Award.user_id == _USER_ID).scalar_subquery(),
-    func.array_agg(_WEEK_START.distinct()),
+    func.array_agg(SESSION_WEEK_START.distinct()),
     *_TOTALS.values(),
 ).where(TrainingSession.rider_id == _USER_ID)
 

@@ -9,8 +9,7 @@ from hovtakt.feed.schemas import FeedItemDetail
 from hovtakt.horses.models import Horse
 from hovtakt.horses.serializers import serialize_horse_summary
 from hovtakt.media.models import Photo
-from hovtakt.media.schemas import SignedPhoto
-from hovtakt.media.serializers import serialize_photo
+from hovtakt.media.serializers import serialize_uploaded_photos
 from hovtakt.merits.serializers import serialize_assessment, serialize_result
 from hovtakt.posts.models import Post
 from hovtakt.posts.schemas import PostDetail
@@ -35,7 +34,7 @@ def serialize_item(context: Context, row: ItemRow, collections: ItemCollections)
             row.training_session,
             rider=author,
             horse=horse,
-            photos=_serialize_uploaded_photos(context, collections.photos),
+            photos=serialize_uploaded_photos(context, collections.photos),
             route_preview=row.route_preview,
         )
     return FeedItemDetail(
@@ -62,14 +61,10 @@ def _serialize_post(
         text=post.text,
         is_edited=post.edited_at is not None,
         photo_ids=[photo.id for photo in collections.photos],
-        photos=_serialize_uploaded_photos(context, collections.photos),
+        photos=serialize_uploaded_photos(context, collections.photos),
         tagged_users=[serialize_user_summary(context, user) for user in collections.tagged_users],
         tagged_horses=[
             serialize_horse_summary(context, horse) for horse in collections.tagged_horses
         ],
         event=serialize_event_summary(event) if event else None,
     )
-
-
-def _serialize_uploaded_photos(context: Context, photos: list[Photo]) -> list[SignedPhoto]:
-    return [serialize_photo(context, photo) for photo in photos if photo.uploaded_at]

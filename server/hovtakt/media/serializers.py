@@ -21,9 +21,12 @@ def serialize_optional_photo(context: Context, photo: Photo | None) -> SignedPho
     return serialize_photo(context, photo) if photo and photo.uploaded_at else None
 
 
+def serialize_uploaded_photos(context: Context, photos: Iterable[Photo]) -> list[SignedPhoto]:
+    """Skip the photos whose uploads have not arrived."""
+    return [serialize_photo(context, photo) for photo in photos if photo.uploaded_at]
+
+
 def serialize_attachments(
     context: Context, attachments: Iterable[PhotoAttachment]
 ) -> list[SignedPhoto]:
-    """Serialize the attached photos whose uploads have arrived."""
-    photos = (attachment.photo for attachment in attachments)
-    return [serialize_photo(context, photo) for photo in photos if photo.uploaded_at]
+    return serialize_uploaded_photos(context, (attachment.photo for attachment in attachments))

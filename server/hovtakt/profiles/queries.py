@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Date, DateTime, Select, and_, cast, func, select, union_all
+from sqlalchemy import Select, and_, func, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hovtakt.follows.access import select_followed_horse_ids, select_followed_user_ids
@@ -14,6 +14,7 @@ from hovtakt.pagination import TEXT_CURSOR, Keyset
 from hovtakt.profiles.totals import MonthTotals
 from hovtakt.sessions.access import is_session_visible
 from hovtakt.sessions.models import TrainingSession
+from hovtakt.sessions.periods import SESSION_MONTH_START
 from hovtakt.sessions.sections import Gait
 from hovtakt.text_search import matches_search
 from hovtakt.users.access import is_user_visible
@@ -89,17 +90,16 @@ async def sum_sessions_by_month(
     db_session: AsyncSession, *, viewer_id: UUID, rider_id: UUID
 ) -> dict[date, MonthTotals]:
     """Total the rider's sessions that the viewer may see, keyed by each month's first day."""
-    month_start = cast(func.date_trunc("month", cast(TrainingSession.local_date, DateTime)), Date)
     result = await db_session.execute(
         select(
-            month_start,
+            SESSION_MONTH_START,
             func.count(),
             func.sum(TrainingSession.distance_m),
             func.sum(TrainingSession.duration_s),
             *(func.sum(getattr(TrainingSession, f"{gait}_duration_s")) for gait in Gait),
         )
         .where(TrainingSession.rider_id == rider_id, is_session_visible(viewer_id))
-        .group_by(month_start)
+        .group_by(SESSION_MONTH_START)
     )
     return {
         first_date: MonthTotals(

@@ -3,22 +3,22 @@ from datetime import date
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Date, DateTime, bindparam, cast, func, select
+from sqlalchemy import Date, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hovtakt.challenges.distances import select_companion_rides
 from hovtakt.challenges.models import ChallengeEntry
 from hovtakt.sessions.access import is_session_visible
 from hovtakt.sessions.models import TrainingSession
+from hovtakt.sessions.periods import SESSION_WEEK_START
 from hovtakt.users.access import VIEWER_ID
 
-_WEEK_START = cast(func.date_trunc("week", cast(TrainingSession.local_date, DateTime)), Date)
 _HORSE_ID = bindparam("horse_id", type_=TrainingSession.id.type)
 _PERIOD = (bindparam("first_date", type_=Date), bindparam("last_date", type_=Date))
 
 _SUM_SESSIONS = (
     select(
-        _WEEK_START,
+        SESSION_WEEK_START,
         func.count(),
         func.sum(TrainingSession.distance_m),
         func.sum(TrainingSession.duration_s),
@@ -30,7 +30,7 @@ _SUM_SESSIONS = (
         TrainingSession.local_date.between(*_PERIOD),
         is_session_visible(VIEWER_ID),
     )
-    .group_by(_WEEK_START)
+    .group_by(SESSION_WEEK_START)
 )
 
 _COMPANION_RIDES = (

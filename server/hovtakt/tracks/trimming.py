@@ -10,7 +10,7 @@ from hovtakt.tracks.codec import TrackPoint, encode_coordinates
 from hovtakt.tracks.schemas import ENCODED_POINT_PATTERN, Track, TrackSegment
 
 HIDDEN_RADIUS_M = 400
-MAX_CENTRE_OFFSET_M = 200
+MAX_CENTER_OFFSET_M = 200
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -23,13 +23,13 @@ class PointRange:
     first_coordinate: Coordinate
 
 
-def calculate_hidden_centre(endpoint: Coordinate, privacy_seed: bytes) -> Coordinate:
+def calculate_hidden_center(endpoint: Coordinate, privacy_seed: bytes) -> Coordinate:
     """Shift `endpoint` by the rider's constant offset, which many rides cannot average out."""
     area_fraction = int.from_bytes(privacy_seed[:8]) / 2**64
     turn_fraction = int.from_bytes(privacy_seed[8:16]) / 2**64
     return move_coordinate(
         endpoint,
-        distance_m=MAX_CENTRE_OFFSET_M * math.sqrt(area_fraction),
+        distance_m=MAX_CENTER_OFFSET_M * math.sqrt(area_fraction),
         bearing_rad=math.tau * turn_fraction,
     )
 
@@ -37,13 +37,13 @@ def calculate_hidden_centre(endpoint: Coordinate, privacy_seed: bytes) -> Coordi
 def find_public_ranges(lines: list[list[TrackPoint]], privacy_seed: bytes) -> list[PointRange]:
     """Find the points outside both hidden circles. `lines` holds at least one point."""
     populated_lines = [line for line in lines if line]
-    start_centre = calculate_hidden_centre(populated_lines[0][0].coordinate, privacy_seed)
-    end_centre = calculate_hidden_centre(populated_lines[-1][-1].coordinate, privacy_seed)
+    start_center = calculate_hidden_center(populated_lines[0][0].coordinate, privacy_seed)
+    end_center = calculate_hidden_center(populated_lines[-1][-1].coordinate, privacy_seed)
 
     def is_public(point: TrackPoint) -> bool:
         return not (
-            is_within_radius(point.coordinate, start_centre, HIDDEN_RADIUS_M)
-            or is_within_radius(point.coordinate, end_centre, HIDDEN_RADIUS_M)
+            is_within_radius(point.coordinate, start_center, HIDDEN_RADIUS_M)
+            or is_within_radius(point.coordinate, end_center, HIDDEN_RADIUS_M)
         )
 
     ranges = []

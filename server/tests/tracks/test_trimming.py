@@ -2,7 +2,7 @@ import pytest
 from hypothesis import given, settings, strategies
 
 from hovtakt.geometry import calculate_distance_m
-from hovtakt.tracks.trimming import calculate_hidden_centre
+from hovtakt.tracks.trimming import calculate_hidden_center
 from tests.api_client import list_item_values
 from tests.factories.follows import follow_user
 from tests.factories.horses import add_member
@@ -97,7 +97,7 @@ async def test_ride_inside_the_circles_has_no_route_for_a_non_member(client, oth
     lng=strategies.floats(-180, 180),
     privacy_seed=strategies.binary(min_size=16, max_size=16),
 )
-def test_circle_centre_is_within_200_m_of_the_endpoint(lat, lng, privacy_seed):
-    centre = calculate_hidden_centre((lat, lng), privacy_seed)
+def test_circle_center_is_within_200_m_of_the_endpoint(lat, lng, privacy_seed):
+    center = calculate_hidden_center((lat, lng), privacy_seed)
 
-    assert round(calculate_distance_m((lat, lng), centre)) <= 200
+    assert round(calculate_distance_m((lat, lng), center)) <= 200
