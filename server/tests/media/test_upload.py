@@ -110,3 +110,27 @@ async def test_conversion_holds_no_database_connection(resources, engine, user):
         )
 
     assert connection_counts == {0}
+
+
+@pytest.mark.parametrize(
+    ("entry", "malformed_entry", "expected_size"),
+    [
+        pytest.param("0128 0003 00000001", "0128 0002 00000001", (30, 40), id="unit as text"),
+        pytest.param("0112 0003 00000001", "0112 0003 01000001", (40, 30), id="orientation"),
+    ],
+)
+async def test_upload_accepts_a_malformed_exif_entry(client, entry, malformed_entry, expected_size):
+    """An entry starts with its tag, type and value count."""
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.ResolutionUnit: 2})
+    exif_bytes = exif.tobytes().replace(bytes.fromhex(entry), bytes.fromhex(malformed_entry))
+
+    photo = await upload_photo(client, content=build_image((40, 30), exif=exif_bytes))
+
+    assert (photo["width"], photo["height"]) == expected_size
+
+
+async def test_upload_accepts_a_gif(client):
+    response = await post_photo(client, content=build_image(image_format="GIF"))
+
+    assert response.status_code == 201
