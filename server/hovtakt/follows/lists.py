@@ -16,6 +16,7 @@ from hovtakt.pagination import Page, PageRequest, fetch_page
 from hovtakt.profiles.pages import fetch_horse_page, fetch_rider_page
 from hovtakt.profiles.queries import select_horse_listings
 from hovtakt.profiles.schemas import HorseListing
+from hovtakt.users.access import is_user_visible
 from hovtakt.users.models import User
 from hovtakt.users.queries import select_user_summaries
 from hovtakt.users.schemas import UserSummary
@@ -24,8 +25,9 @@ from hovtakt.users.service import require_visible_user
 
 
 async def get_followed_ids(context: Context, *, user: User) -> FollowedIds:
+    user_ids = select_followed_user_ids(user.id).where(is_user_visible(UserFollow.user_id, user.id))
     return FollowedIds(
-        user_ids=list(await context.db_session.scalars(select_followed_user_ids(user.id))),
+        user_ids=list(await context.db_session.scalars(user_ids)),
         horse_ids=list(await context.db_session.scalars(select_followed_horse_ids(user.id))),
     )
 

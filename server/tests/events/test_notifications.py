@@ -1,10 +1,7 @@
 import pytest
 
 from tests.factories.events import build_event_body
-
-
-def list_bodies(gateways, user):
-    return [message.body for message in gateways.push.get_messages(user.id)]
+from tests.factories.notifications import list_sent_bodies
 
 
 @pytest.mark.parametrize(
@@ -22,18 +19,18 @@ async def test_participant_is_told_what_changed(
 ):
     await client.put(event_path, json=build_event_body(**changes))
 
-    assert list_bodies(gateways, other_user) == expected
+    assert list_sent_bodies(gateways, other_user) == expected
 
 
 async def test_repeated_cancellation_notifies_once(client, other_user, gateways, event_path):
     await client.post(f"{event_path}/cancel")
     await client.post(f"{event_path}/cancel")
 
-    assert list_bodies(gateways, other_user) == ["Eventet är inställt."]
+    assert list_sent_bodies(gateways, other_user) == ["Eventet är inställt."]
 
 
 async def test_toggled_signup_notifies_the_organizer_once(other_client, user, gateways, event_path):
     await other_client.delete(f"{event_path}/signup")
     await other_client.put(f"{event_path}/signup")
 
-    assert list_bodies(gateways, user) == ["Sara Nyberg har anmält sig."]
+    assert list_sent_bodies(gateways, user) == ["Sara Nyberg har anmält sig."]

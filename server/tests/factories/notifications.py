@@ -27,3 +27,7 @@ async def notify_users(resources, *users, **overrides):
 async def withdraw_key(resources, key="post:1:comment:1", user_ids=None):
     async with resources.open_context() as context:
         await withdraw_notifications(context, key=key, user_ids=user_ids)
+
+
+def list_sent_bodies(gateways, user):
+    return [message.body for message in gateways.push.get_messages(user.id)]

@@ -7,6 +7,7 @@ from hovtakt.reminders.jobs import send_due_reminders
 from hovtakt.reminders.service import send_daily_reminders
 from tests.api_client import list_item_values
 from tests.factories.horses import add_member, create_horse
+from tests.factories.notifications import list_sent_bodies
 from tests.factories.plans import post_tick, save_plan_item
 from tests.factories.users import create_user
 from tests.workers import run_workers
@@ -30,10 +31,6 @@ async def wait_until_notified(client):
     async with asyncio.timeout(DELIVERY_TIMEOUT_S):
         while not list_item_values(await client.get("/notifications"), "id"):
             continue
-
-
-def list_sent_bodies(gateways, user):
-    return [message.body for message in gateways.push.get_messages(user.id)]
 
 
 @pytest.mark.parametrize(
