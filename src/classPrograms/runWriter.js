@@ -6,7 +6,8 @@ const WRITE_INTERVAL_MS = 15_000;
 
 /** Mirrors `run` into the ride: its result in `setup.programRuns`, its phase as the gait override. */
 export function createRunWriter({ recorder, run }) {
-  const earlierRuns = recorder.store.getState().setup.programRuns ?? [];
+  const earlierRunCount = recorder.store.getState().setup.programRuns?.length ?? 0;
+  const runIndex = Math.min(earlierRunCount, MAX_RUN_COUNT - 1);
   let writtenStage = run.getStage();
   let writtenAtMs = 0;
 
@@ -14,10 +15,7 @@ export function createRunWriter({ recorder, run }) {
     writtenAtMs = recorder.getRidingTimeMs();
     const result = run.getResult(writtenAtMs);
     if (result.phases.length > 0) {
-      recorder.updateSetup({
-        classProgramId: result.classProgramId,
-        programRuns: [...earlierRuns, result].slice(-MAX_RUN_COUNT),
-      });
+      recorder.setProgramRun(runIndex, result);
     }
   }
 

@@ -125,3 +125,14 @@ test('stores no more runs than the server accepts', async () => {
 
   expect(getRuns()).toHaveLength(100);
 });
+
+test('a later run does not write a completed run to the journal again', async () => {
+  const { clock, fileStorage, rideProgram } = await createRunnerHarness(INDOOR_V5);
+
+  rideProgram();
+  rideProgram();
+  await clock.advanceAsync(0);
+
+  const [journalText] = fileStorage.files.values();
+  expect(journalText.match(/"isCompleted":true/g)).toHaveLength(2);
+});

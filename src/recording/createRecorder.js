@@ -197,6 +197,13 @@ export function createRecorder({ services, userId, i18n }) {
       }
     },
 
+    /** Makes `run` the last of `setup.programRuns`, at `index`, and journals only that run. */
+    async setProgramRun(index, run) {
+      if (ride) {
+        await commitEvent({ type: 'programRun', index, run });
+      }
+    },
+
     /** Labels the riding from now on as `{gait, tempo}`, where tempo is optional. Null ends it. */
     async setGaitOverride(override) {
       if (ride) {

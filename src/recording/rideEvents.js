@@ -34,6 +34,10 @@ const EVENT_HANDLERS = {
   setup(ride, { patch }) {
     ride.setup = { ...ride.setup, ...patch };
   },
+  programRun(ride, { index, run }) {
+    const programRuns = [...(ride.setup.programRuns ?? []).slice(0, index), run];
+    ride.setup = { ...ride.setup, classProgramId: run.classProgramId, programRuns };
+  },
   // Carries only `timeMs`, which preserves the duration of a ride without fixes.
   heartbeat() {},
 };

@@ -31,7 +31,7 @@ export function createWatchRemote({
     return buildWatchState({
       ride: recorder.store.getState(),
       program: programRunner.store.getState(),
-      canStart: canStart(),
+      canStart: getRideStatus() === 'idle' && canStart(),
       t: i18n.t,
     });
   }
