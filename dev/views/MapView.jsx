@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ContourBackground } from '../../src/components/ContourBackground';
@@ -12,6 +12,7 @@ const SWEDEN = [
 ];
 const DEFAULT_PADDING = { top: 32, right: 32, bottom: 32, left: 32 };
 const SVG_STYLE = { position: 'absolute' };
+const BACKGROUND = <ContourBackground />;
 
 function Marker({ kind, x, y }) {
   const fill = { start: darkColors.mapBackground, pin: darkColors.accent }[kind] ?? 'white';
@@ -33,9 +34,35 @@ function Marker({ kind, x, y }) {
   );
 }
 
+const Polyline = memo(function PolylineView({ line, originLat, originLng }) {
+  const points = line.coordinates.map(({ lat, lng }) => `${lng - originLng},${lat - originLat}`);
+  return (
+    <polyline points={points.join(' ')} stroke={line.color} vectorEffect="non-scaling-stroke" />
+  );
+});
+
+const Polylines = memo(function PolylinesView({ lines = [], ...originProps }) {
+  return lines.map(line => <Polyline key={line.id} line={line} {...originProps} />);
+});
+
+/** As on the phone, only a changed line is redrawn: lines are in degrees, under one transform. */
+function PolylineLayer({ polylines, activePolyline, nearbyCoordinate, project }) {
+  // SVG has single precision, so the degrees are counted from a nearby origin.
+  const [lat, lng] = [nearbyCoordinate.lat, nearbyCoordinate.lng].map(Math.round);
+  const [origin, unit] = [project({ lat, lng }), project({ lat: lat + 1, lng: lng + 1 })];
+  const matrix = [unit.x - origin.x, 0, 0, unit.y - origin.y, origin.x, origin.y];
+  return (
+    <g transform={`matrix(${matrix})`} fill="none" strokeWidth={4.5}>
+      <Polylines lines={polylines} originLat={lat} originLng={lng} />
+      {activePolyline ? <Polyline line={activePolyline} originLat={lat} originLng={lng} /> : null}
+    </g>
+  );
+}
+
 function MapDrawing({
   size,
-  polylines = [],
+  polylines,
+  activePolyline,
   circles = [],
   markers = [],
   fitCoordinates = [],
@@ -83,18 +110,12 @@ function MapDrawing({
           />
         );
       })}
-      {polylines.map(line => (
-        <polyline
-          key={line.id}
-          points={line.coordinates
-            .map(project)
-            .map(({ x, y }) => `${x},${y}`)
-            .join(' ')}
-          fill="none"
-          stroke={line.color}
-          strokeWidth={4.5}
-        />
-      ))}
+      <PolylineLayer
+        polylines={polylines}
+        activePolyline={activePolyline}
+        nearbyCoordinate={coordinates[0]}
+        project={project}
+      />
       {markers.map(({ id, kind, coordinate }) => (
         <Marker key={id} kind={kind} {...project(coordinate)} />
       ))}
@@ -114,7 +135,7 @@ export function MapView({ accessibilityLabel, style, ...props }) {
       }
       style={[styles.map, style]}
     >
-      <ContourBackground />
+      {BACKGROUND}
       {size ? <MapDrawing size={size} {...props} /> : null}
     </View>
   );
