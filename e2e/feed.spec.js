@@ -10,6 +10,7 @@ import {
 } from './support/feed';
 import { expect, test } from './support/fixtures';
 import { createHorse } from './support/horses';
+import { launchConnected } from './support/notifications';
 import { pickPhotos, waitForPickedPhoto } from './support/photos';
 import { chooseSessionAction, createGpsRide } from './support/sessions';
 
@@ -168,6 +169,27 @@ test('scrolling loads the next page', async ({ phone }) => {
   await scrollToCard(phone, 'Äldsta inlägget');
 
   await expect(phone.getByText('Äldsta inlägget')).toBeVisible();
+});
+
+test('a like that arrives far down the feed shows after scrolling back up', async ({ phone }) => {
+  const { rider, follower } = await createRiderWithFollower();
+  const oldestPost = await createPost(rider, { text: 'Äldsta inlägget' });
+  await Promise.all(Array.from({ length: 30 }, () => createPost(rider)));
+  const newestPost = await createPost(rider, { text: 'Nyaste inlägget' });
+  const getLikedCard = text =>
+    getCards(phone).filter({
+      hasText: text,
+      has: phone.getByRole('checkbox', 'Gilla, 1 gillning'),
+    });
+  await launchConnected(phone, rider);
+  await scrollToCard(phone, 'Äldsta inlägget');
+  await follower.api.put(`/feed/items/${newestPost.id}/like`);
+  await follower.api.put(`/feed/items/${oldestPost.id}/like`);
+  await getLikedCard('Äldsta inlägget').waitFor();
+
+  await phone.openTab('Feed');
+
+  await expect(getLikedCard('Nyaste inlägget')).toBeInViewport();
 });
 
 test('a start without a network shows the stored feed under a banner', async ({ phone }) => {

@@ -146,6 +146,8 @@ test('compose', async ({ phone, captureScreen }) => {
   await phone.getByText(t('events.picker.title')).click();
   await captureScreen('feed-compose-event-picker');
   await phone.pressButton(/Töltträning på ovalbanan/);
+  await phone.getByText('Töltträning på ovalbanan').evaluate(element => element.scrollIntoView());
+  await captureScreen('feed-compose-filled');
   await phone.setOnline(false);
   await phone.pressButton(t('feed.compose.publish'));
   await phone.getByText(t('errors.network')).waitFor();

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../hooks/useClockValue';
 import { useIsCompact } from '../../hooks/useIsCompact';
+import { createThemedStyles } from '../../theme';
 import { AppText } from '../AppText';
 import { Column, Row } from '../Stack';
 import { WatermarkCard } from '../WatermarkCard';
 import { formatChallengeStatus } from './formatChallengeStatus';
 
-/** A challenge's status and title over one large `value` and its `unit`. */
+/** A challenge's status and title over an optional large `value` and its `unit`. */
 export function ChallengeHero({
   challenge,
   value,
@@ -18,6 +19,7 @@ export function ChallengeHero({
   ...props
 }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const today = useToday();
   const isCompact = useIsCompact();
   const isActive = challenge.startDate <= today && today <= challenge.endDate;
@@ -31,22 +33,26 @@ export function ChallengeHero({
           {challenge.title}
         </AppText>
       </Column>
-      <Row
-        accessible
-        role="group"
-        aria-label={`${value} ${unit}`}
-        align="baseline"
-        gap="xs"
-        isWrapping
-      >
-        <AppText variant={valueVariant} color="onFill">
-          {value}
-        </AppText>
-        <AppText variant="subheading" color="onFill">
-          {unit}
-        </AppText>
-      </Row>
+      {value ? (
+        <Row
+          accessible
+          role="group"
+          aria-label={`${value} ${unit}`}
+          align="baseline"
+          isWrapping
+          style={styles.headline}
+        >
+          <AppText variant={valueVariant} color="onFill">
+            {value}
+          </AppText>
+          <AppText variant="subheading" color="onFill">
+            {unit}
+          </AppText>
+        </Row>
+      ) : null}
       {children}
     </WatermarkCard>
   );
 }
+
+const useStyles = createThemedStyles(({ spacing }) => ({ headline: { columnGap: spacing.sm } }));

@@ -8,7 +8,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { UserAvatar } from '../Avatar';
 import { Banner } from '../Banner';
 import { Card } from '../Card';
-import { IconBadge } from '../IconBadge';
+import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
 import { TagCard } from './TagCard';
 
@@ -25,7 +25,7 @@ function CollapsedTag({ tag: { rider, distanceM }, onExpand }) {
         leading={<UserAvatar user={rider} />}
         title={t('challenges.tags.collapsedTitle', { distance: formatKilometres(distanceM) })}
         subtitle={t('challenges.tags.collapsedSubtitle', { name: rider.displayName })}
-        trailing={<IconBadge icon={expandIcon} size={36} />}
+        trailing={<Icon icon={expandIcon} color="accentText" />}
         onPress={onExpand}
       />
     </Card>

@@ -2,6 +2,7 @@ import chevronRightIcon from '@iconify-icons/mdi/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { capitalizeText } from '../../i18n/createFormatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles } from '../../theme';
@@ -14,6 +15,7 @@ import { Touchable } from '../Touchable';
 export function EventRow({ event, onPress, style }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const { formatTime, formatWithPattern } = useFormatters();
   const { kind, title, startAt, location, isCancelled } = event;
   return (
@@ -41,7 +43,7 @@ export function EventRow({ event, onPress, style }) {
           })}
         </AppText>
       </Column>
-      <Icon icon={chevronRightIcon} size={20} color="secondaryText" />
+      {isCompact ? null : <Icon icon={chevronRightIcon} size={20} color="secondaryText" />}
     </Touchable>
   );
 }

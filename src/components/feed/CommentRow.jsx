@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDeleteComment } from '../../data/engagement/hooks';
+import { capitalizeText } from '../../i18n/createFormatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles } from '../../theme';
 import { AppText } from '../AppText';
@@ -82,7 +83,7 @@ export function CommentRow({ itemId, comment }) {
               {getRiderName(t, author)}
             </AppText>
             <AppText variant="caption">
-              {formatRelativeDate(createdAt)} {formatTime(createdAt)}
+              {capitalizeText(formatRelativeDate(createdAt))} {formatTime(createdAt)}
             </AppText>
           </Column>
         </Touchable>

@@ -82,6 +82,7 @@ export function ProfileFields({ control }) {
         control={control}
         name="displayName"
         label={t('people.form.name')}
+        placeholder={t('people.form.namePlaceholder')}
         rules={buildTextRules(t, { isRequired: true, ...fieldLimits.AccountUpdate.displayName })}
         autoComplete="name"
         autoCapitalize="words"

@@ -7,7 +7,6 @@ import { AwardCardBody } from '../../components/awards/AwardCardBody';
 import { groupMilestones } from '../../components/awards/awardMetrics';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
-import { LoadingSkeleton, SkeletonBlock } from '../../components/LoadingSkeleton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
@@ -16,16 +15,9 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { useAwards } from '../../data/awards/hooks';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useUserRuntime } from '../../runtime/contexts';
+import { AwardsSkeleton } from './AwardsSkeleton';
 import { MilestoneGroupCard } from './MilestoneGroupCard';
 import { MilestoneSheet } from './MilestoneSheet';
-
-const SKELETON = (
-  <LoadingSkeleton>
-    <SkeletonBlock height={116} />
-    <SkeletonBlock height={190} />
-    <SkeletonBlock height={190} />
-  </LoadingSkeleton>
-);
 
 function OwnAwards({ collection, initialKind }) {
   const { t } = useTranslation();
@@ -90,7 +82,7 @@ export function AwardsScreen({ route }) {
   return (
     <Screen header={<ScreenHeader title={t('awards.title')} />} onRefresh={awardsQuery.refetch}>
       <OfflineBanner query={awardsQuery} />
-      <QueryBoundary query={awardsQuery} skeleton={SKELETON}>
+      <QueryBoundary query={awardsQuery} skeleton={<AwardsSkeleton />}>
         {collection =>
           userId === ownUserId ? (
             <OwnAwards collection={collection} initialKind={kind} />

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { useRecordForm } from '../../components/forms/useRecordForm';
 import { buildNumberRules, buildTextRules } from '../../components/forms/validationRules';
 import { RecordBoundary } from '../../components/RecordBoundary';
-import { useRecordForm } from '../../components/forms/useRecordForm';
 import { useChallenge, useSaveChallenge } from '../../data/challenges/hooks';
 import fieldLimits from '../../data/fieldLimits.json';
 import { useToday } from '../../hooks/useClockValue';
@@ -53,7 +53,7 @@ function ChallengeForm({ challenge }) {
 
   return (
     <FormScreen
-      title={t(challenge ? 'common.edit' : 'challenges.form.newTitle')}
+      title={t(challenge ? 'challenges.form.editTitle' : 'challenges.form.newTitle')}
       submitLabel={t(challenge ? 'common.save' : 'challenges.create')}
       mutation={saveChallenge}
       onSubmit={handleChallengeSubmit}

@@ -1,49 +1,58 @@
-import trophyIcon from '@iconify-icons/mdi/trophy-outline';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ChallengeHero } from '../../components/challenges/ChallengeHero';
-import { formatChallengeStatus } from '../../components/challenges/formatChallengeStatus';
 import { JoinButton } from '../../components/challenges/JoinButton';
-import { ListRow } from '../../components/ListRow';
+import { Column } from '../../components/Stack';
 import { useToday } from '../../hooks/useClockValue';
 import { useFormatters } from '../../i18n/useFormatters';
+import { createThemedStyles } from '../../theme';
+
+/** Returns the card's large `{value, unit}`: the first day, the user's kilometres or the goal. */
+function useHeadline({ startDate, isJoined, ownDistanceM, goalKm }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { formatKilometres, formatNumber, formatShortDate } = useFormatters();
+  if (today < startDate) {
+    return { value: formatShortDate(startDate), unit: t('challenges.startUnit') };
+  }
+  if (isJoined) {
+    return { value: formatKilometres(ownDistanceM), unit: t('challenges.ownUnit') };
+  }
+  return goalKm ? { value: formatNumber(goalKm), unit: t('challenges.goalUnit') } : {};
+}
 
 export function ChallengeCard({ challenge }) {
-  const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
-  const today = useToday();
-  const { formatKilometres, formatShortDate } = useFormatters();
-  const hasStarted = challenge.startDate <= today;
+  const headline = useHeadline(challenge);
+  const hero = (
+    <ChallengeHero
+      challenge={challenge}
+      {...headline}
+      onPress={() => navigation.push('ChallengeDetail', { challengeId: challenge.id })}
+    />
+  );
 
-  const handleOpen = () => navigation.push('ChallengeDetail', { challengeId: challenge.id });
-
-  if (challenge.isJoined) {
-    return (
-      <ChallengeHero
-        challenge={challenge}
-        value={
-          hasStarted
-            ? formatKilometres(challenge.ownDistanceM)
-            : formatShortDate(challenge.startDate)
-        }
-        unit={t(hasStarted ? 'challenges.ownUnit' : 'challenges.startUnit')}
-        onPress={handleOpen}
-      />
-    );
+  if (challenge.isJoined || !challenge.canJoin) {
+    return hero;
   }
   return (
-    <Card>
-      <ListRow
-        icon={trophyIcon}
-        title={challenge.title}
-        subtitle={formatChallengeStatus(t, challenge, today)}
-        onPress={handleOpen}
-      />
-      {challenge.description ? <AppText numberOfLines={3}>{challenge.description}</AppText> : null}
-      {challenge.canJoin ? <JoinButton challenge={challenge} size="small" /> : null}
+    <Card padding="none" style={styles.card}>
+      {hero}
+      <Column gap="md" style={styles.details}>
+        {challenge.description ? (
+          <AppText numberOfLines={3}>{challenge.description}</AppText>
+        ) : null}
+        <JoinButton challenge={challenge} size="small" />
+      </Column>
     </Card>
   );
 }
+
+const useStyles = createThemedStyles(({ radii, spacing }) => ({
+  card: { borderRadius: radii.hero },
+  details: { padding: spacing.xxl, paddingTop: spacing.lg },
+}));

@@ -62,7 +62,7 @@ export function ChallengesScreen({ navigation }) {
               value={scope}
               onChange={setScope}
             />
-            {scope === 'own' ? <TagPrompt /> : null}
+            {scope === 'own' ? <TagPrompt isInitiallyCollapsed /> : null}
           </>
         }
         skeleton={SKELETON}

@@ -59,7 +59,7 @@ export function EventOverview({ event }) {
           </AppText>
         </Column>
         <Column>
-          <AppText variant="display" color="onFill">
+          <AppText variant="posterNumber" color="onFill">
             {formatTime(startAt)}
           </AppText>
           <AppText variant="subheading" color="onFill">
@@ -72,6 +72,7 @@ export function EventOverview({ event }) {
         <ListRow
           icon={locationIcon}
           title={location}
+          titleLineCount={0}
           subtitle={t('events.openMap')}
           onPress={handleLocationPress}
         />

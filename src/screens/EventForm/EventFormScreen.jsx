@@ -6,9 +6,9 @@ import { Banner } from '../../components/Banner';
 import { EVENT_ICONS } from '../../components/events/eventIcons';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { useRecordForm } from '../../components/forms/useRecordForm';
 import { buildTextRules } from '../../components/forms/validationRules';
 import { RecordBoundary } from '../../components/RecordBoundary';
-import { useRecordForm } from '../../components/forms/useRecordForm';
 import { SegmentedPicker } from '../../components/SegmentedPicker';
 import { useEvent, useSaveEvent } from '../../data/events/hooks';
 import fieldLimits from '../../data/fieldLimits.json';
@@ -48,7 +48,7 @@ function EventForm({ event }) {
 
   return (
     <FormScreen
-      title={t(event ? 'common.edit' : 'events.form.newTitle')}
+      title={t(event ? 'events.form.editTitle' : 'events.form.newTitle')}
       submitLabel={t(event ? 'common.save' : 'events.create')}
       mutation={saveEvent}
       onSubmit={handleEventSubmit}

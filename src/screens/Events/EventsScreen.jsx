@@ -3,21 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EventScopePicker, NoEventsState } from '../../components/events/EventScopePicker';
-import { LoadingSkeleton, SkeletonBlock } from '../../components/LoadingSkeleton';
 import { QueryList } from '../../components/QueryList';
 import { RoundIconButton } from '../../components/RoundIconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useEvents } from '../../data/events/hooks';
 import { EventCard } from './EventCard';
-
-const SKELETON = (
-  <LoadingSkeleton>
-    <SkeletonBlock height={156} />
-    <SkeletonBlock height={156} />
-    <SkeletonBlock height={156} />
-  </LoadingSkeleton>
-);
+import { EventsSkeleton } from './EventsSkeleton';
 
 export function EventsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -41,7 +33,7 @@ export function EventsScreen({ navigation }) {
       <QueryList
         query={eventsQuery}
         header={<EventScopePicker value={scope} onChange={setScope} />}
-        skeleton={SKELETON}
+        skeleton={<EventsSkeleton />}
         emptyState={<NoEventsState scope={scope} action={createAction} />}
         renderItem={({ item }) => <EventCard event={item} />}
       />

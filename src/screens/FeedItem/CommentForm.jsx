@@ -13,7 +13,7 @@ import { Row } from '../../components/Stack';
 import { useCreateComment } from '../../data/engagement/hooks';
 import fieldLimits from '../../data/fieldLimits.json';
 
-export function CommentForm({ itemId, inputRef, onSubmit }) {
+export function CommentForm({ itemId, inputRef, autoFocus, onSubmit }) {
   const { t } = useTranslation();
   const creation = useCreateComment(itemId);
   const { control, getValues, handleSubmit, reset } = useForm({
@@ -48,6 +48,7 @@ export function CommentForm({ itemId, inputRef, onSubmit }) {
           isLabelHidden
           placeholder={t('feed.comments.write')}
           multiline
+          autoFocus={autoFocus}
           value={field.value}
           onChangeText={field.onChange}
           error={fieldState.error?.message}

@@ -50,10 +50,18 @@ export function FeedItemScreen({ navigation, route }) {
   }
 
   const item = query.data;
+  const shouldFocusInput = anchor === 'comments' && item.commentCount === 0;
   return (
     <Screen
       header={<ScreenHeader title={t(`feed.kinds.${item.kind}`)} />}
-      footer={<CommentForm itemId={itemId} inputRef={inputRef} onSubmit={handleCommentSubmit} />}
+      footer={
+        <CommentForm
+          itemId={itemId}
+          inputRef={inputRef}
+          autoFocus={shouldFocusInput}
+          onSubmit={handleCommentSubmit}
+        />
+      }
       scrollRef={scrollRef}
       onRefresh={refreshEngagement}
     >
