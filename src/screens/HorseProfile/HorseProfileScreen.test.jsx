@@ -59,3 +59,14 @@ test('shows the totals of a pressed week', async () => {
 
   expect(screen.getByRole('radio', { name: 'Pass 3' })).toBeOnTheScreen();
 });
+
+test('shows tagged kilometres of a horse with an empty diary', async () => {
+  const weeks = [buildWeekTotals({ sessionCount: 0, distanceM: 7200 })];
+  await renderHorseProfile({
+    handlers: { [`GET /horses/${HORSE_ID}/weekly-statistics`]: { weeks } },
+  });
+
+  await screen.findByText('Inga pass än');
+
+  expect(await screen.findByRole('radio', { name: 'Sträcka 7,2 km' })).toBeOnTheScreen();
+});

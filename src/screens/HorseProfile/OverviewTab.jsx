@@ -25,6 +25,9 @@ import { WeeklyStatisticsCard } from './WeeklyStatisticsCard';
 
 const LATEST_SESSION_COUNT = 3;
 
+// A tagged ride adds distance without adding a session.
+const isEmptyWeek = week => week.sessionCount === 0 && week.distanceM === 0;
+
 /** Absent for a horse without training, where an empty chart would hide the first action. */
 function WeeklyStatistics({ horse }) {
   const isDiaryEmpty = useHorseSessions(horse.id).data?.length === 0;
@@ -36,9 +39,7 @@ function WeeklyStatistics({ horse }) {
   return (
     <QueryBoundary query={useWeeklyStatistics(horse.id)} skeleton={skeleton}>
       {weeks =>
-        isDiaryEmpty && weeks.every(week => week.sessionCount === 0) ? null : (
-          <WeeklyStatisticsCard weeks={weeks} />
-        )
+        isDiaryEmpty && weeks.every(isEmptyWeek) ? null : <WeeklyStatisticsCard weeks={weeks} />
       }
     </QueryBoundary>
   );
