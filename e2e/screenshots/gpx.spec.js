@@ -2,7 +2,7 @@ import { createAccount } from '../support/accounts';
 import { test } from '../support/fixtures';
 import { createHorse } from '../support/horses';
 import { buildRideFile, buildTextFile, pickGpxFiles, scrollToText } from '../support/progress';
-import { createGpsRide, createManualSession } from '../support/sessions';
+import { createGpsRide } from '../support/sessions';
 
 const RIDE_FILES = [
   buildRideFile({ name: 'Sjörundan', startedAt: '2024-06-02T08:00:00Z' }),
@@ -23,8 +23,7 @@ test('GPX import', async ({ phone, captureScreen }) => {
   const account = await createAccount();
   const horse = await createHorse(account);
   // Earns the first awards beforehand, so that no celebration covers the list.
-  await createGpsRide(account, { horseId: horse.id });
-  await createManualSession(account, { horseId: horse.id });
+  await createGpsRide(account, { horseId: horse.id, legs: [{ durationS: 3700, speedMs: 3 }] });
   await createHorse(account, { name: 'Glói från Ekbacken' });
   await phone.launch(account);
   await phone.openLink('import');

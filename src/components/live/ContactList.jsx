@@ -1,14 +1,10 @@
-import contactsIcon from '@iconify-icons/mdi/account-multiple-plus-outline';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import fieldLimits from '../../data/fieldLimits.json';
-import { useRiderSearch } from '../../data/riders/hooks';
 import { useUserRuntime } from '../../runtime/contexts';
 import { UserAvatar } from '../Avatar';
-import { EmptyState } from '../EmptyState';
 import { RowsSkeleton } from '../LoadingSkeleton';
 import { NextPageButton } from '../NextPageButton';
 import { useToast } from '../overlays/Toast';
@@ -45,13 +41,11 @@ function ContactRow({ contact, isChosen, onChange }) {
   );
 }
 
-/** The rider's contacts as switches. Those chosen when the list opened stay at the top. */
-export function ContactList() {
+/** The contacts in `query` as switches. Those chosen when the list opened stay at the top. */
+export function ContactList({ query }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { liveShare } = useUserRuntime();
   const { showToast } = useToast();
-  const query = useRiderSearch('');
   const chosenContacts = useLiveShareState(state => state.contacts);
   const [pinnedContacts] = useState(chosenContacts);
 
@@ -74,22 +68,8 @@ export function ContactList() {
     />
   );
 
-  function renderOtherRows(contacts) {
-    if (contacts.length === 0 && pinnedContacts.length === 0) {
-      return (
-        <EmptyState
-          icon={contactsIcon}
-          title={t('live.sheet.noContacts.title')}
-          message={t('live.sheet.noContacts.message')}
-          action={{
-            label: t('live.sheet.noContacts.action'),
-            onPress: () => navigation.navigate('Search'),
-          }}
-        />
-      );
-    }
-    return contacts.filter(({ id }) => !findById(pinnedContacts, id)).map(renderRow);
-  }
+  const renderOtherRows = contacts =>
+    contacts.filter(({ id }) => !findById(pinnedContacts, id)).map(renderRow);
 
   return (
     <View>

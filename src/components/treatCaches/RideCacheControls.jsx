@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useUserRuntime } from '../../runtime/contexts';
-import { Button } from '../Button';
 import { useToast } from '../overlays/Toast';
+import { RoundIconButton } from '../RoundIconButton';
 import { HideCacheSheet } from './CacheFormSheet';
 import { NearbyCacheBanner } from './NearbyCacheBanner';
 
@@ -26,12 +26,10 @@ export function RideCacheControls({ style }) {
   }
 
   const hideButton = (
-    <Button
+    <RoundIconButton
       size="saddle"
-      variant="secondary"
       icon={carrotIcon}
-      label={t('caches.hide')}
-      aria-label={t('caches.hideHere')}
+      label={t('caches.hideHere')}
       style={styles.hideButton}
       onPress={handleHideRequest}
     />

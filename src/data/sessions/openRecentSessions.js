@@ -38,14 +38,17 @@ export async function openRecentSessions({ services: { fileStorage }, userId, ap
     queryClient.getQueryData(queryKeys.session(sessionId)) ??
     store.getState().find(({ id }) => id === sessionId);
 
-  function fetchOutdatedSession(summary) {
-    const session = findSession(summary.id);
-    if (!session || !matchesSummary(session, summary)) {
-      queryClient.prefetchQuery({
-        queryKey: queryKeys.session(summary.id),
-        queryFn: () => getSession(api, summary.id),
-        staleTime: 0,
-      });
+  /** One request at a time, so that they do not crowd out the outbox on a weak signal. */
+  async function fetchOutdatedSessions(summaries) {
+    for (const summary of summaries) {
+      const session = findSession(summary.id);
+      if (!session || !matchesSummary(session, summary)) {
+        await queryClient.fetchQuery({
+          queryKey: queryKeys.session(summary.id),
+          queryFn: () => getSession(api, summary.id),
+          staleTime: 0,
+        });
+      }
     }
   }
 
@@ -61,7 +64,8 @@ export async function openRecentSessions({ services: { fileStorage }, userId, ap
       writeSessions(sessions);
     }
     if (query.queryHash === hashKey(diaryKey) && !action.manual) {
-      summaries.forEach(fetchOutdatedSession);
+      // After a failure, the diary's next response starts this again.
+      fetchOutdatedSessions(summaries).catch(() => {});
     }
   }
 
