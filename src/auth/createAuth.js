@@ -99,5 +99,8 @@ export function createAuth({ secureStorage, publicApi }) {
     return { getAccessToken, replaceAccessToken };
   }
 
-  return { store, restore, signIn, signOut, createTokenSource };
+  /** Leads to the sign-in screen when the keychain entry stays unreadable. */
+  const expireCredentials = () => clearCredentials({ hasExpired: true });
+
+  return { store, restore, expireCredentials, signIn, signOut, createTokenSource };
 }

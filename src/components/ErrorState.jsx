@@ -19,7 +19,7 @@ function classifyError(error) {
 }
 
 /** The offline, removed-or-private or general failure state for `error`. */
-export function ErrorState({ error, onRetry }) {
+export function ErrorState({ error, onRetry, secondaryAction }) {
   const { t } = useTranslation();
   const kind = classifyError(error);
   return (
@@ -27,6 +27,7 @@ export function ErrorState({ error, onRetry }) {
       {...APPEARANCES[kind]}
       title={t(`common.errorStates.${kind}.title`)}
       message={t(`common.errorStates.${kind}.message`)}
+      secondaryAction={secondaryAction}
       action={kind === 'notFound' ? null : { label: t('common.retry'), onPress: onRetry }}
     />
   );

@@ -18,7 +18,9 @@ export function RootNavigator() {
     return <StartupScreen />;
   }
   if (status === 'failed') {
-    return <StartupFailureScreen onRetry={runtime.start} />;
+    return (
+      <StartupFailureScreen onRetry={runtime.start} onSignIn={runtime.auth.expireCredentials} />
+    );
   }
   if (status === 'signedOut') {
     return (

@@ -17,11 +17,16 @@ export function StartupScreen() {
   );
 }
 
-export function StartupFailureScreen({ error, onRetry }) {
+export function StartupFailureScreen({ error, onRetry, onSignIn }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={styles.failure}>
-      <ErrorState error={error} onRetry={onRetry} />
+      <ErrorState
+        error={error}
+        onRetry={onRetry}
+        secondaryAction={onSignIn ? { label: t('common.signInAgain'), onPress: onSignIn } : null}
+      />
     </View>
   );
 }
