@@ -25,6 +25,12 @@ function TrackLine({ polyline }) {
 /** Memoized, so that a new fix sends only the changed part of a long track to the native map. */
 export const MapPolyline = memo(TrackLine);
 
+function TrackLines({ polylines }) {
+  return polylines.map(polyline => <MapPolyline key={polyline.id} polyline={polyline} />);
+}
+
+export const MapPolylines = memo(TrackLines);
+
 export function MapCircle({ circle }) {
   return (
     <Circle

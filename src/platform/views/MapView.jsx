@@ -5,7 +5,7 @@ import NativeMapView from 'react-native-maps';
 import { darkColors } from '../../theme/colors';
 import { darkMapStyle } from '../../theme/mapStyle';
 import { calculateCameraBounds } from './cameraBounds';
-import { MapCircle, MapMarker, MapPolyline } from './MapOverlays';
+import { MapCircle, MapMarker, MapPolyline, MapPolylines } from './MapOverlays';
 
 function subscribeToAppState(listener) {
   const subscription = AppState.addEventListener('change', listener);
@@ -14,6 +14,7 @@ function subscribeToAppState(listener) {
 
 function MapContent({
   accessibilityLabel,
+  activePolyline,
   circles = [],
   fitCoordinates,
   isInteractive = false,
@@ -75,9 +76,8 @@ function MapContent({
         {circles.map(circle => (
           <MapCircle circle={circle} key={circle.id} />
         ))}
-        {polylines.map(polyline => (
-          <MapPolyline key={polyline.id} polyline={polyline} />
-        ))}
+        <MapPolylines polylines={polylines} />
+        {activePolyline ? <MapPolyline key={activePolyline.id} polyline={activePolyline} /> : null}
         {markers.map(marker => (
           <MapMarker key={marker.id} marker={marker} />
         ))}
