@@ -1,3 +1,4 @@
+import { pickPhotos } from './support/photos';
 import { createAccount } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { launchWithHorse, rideLegs, startRide } from './support/record';
@@ -94,4 +95,16 @@ test('each row opens its screen', async ({ phone }) => {
     await expect(phone.getByRole('heading', heading)).toBeVisible();
     await phone.pressButton(/^(Tillbaka|Stäng)$/);
   }
+});
+
+test('a new profile photo shows before it is uploaded', async ({ phone }) => {
+  await launchSettings(phone, await createAccount());
+  await phone.stallRequests('/media');
+
+  await phone.pressButton(/Redigera profil/);
+  await pickPhotos(phone, 1, 'photos.addPhoto');
+  await phone.getByRole('button', phone.t('photos.changePhoto')).waitFor();
+  await phone.pressButton('Spara');
+
+  await expect(phone.getByRole('button', /Redigera profil/).locator('img')).toHaveCount(1);
 });

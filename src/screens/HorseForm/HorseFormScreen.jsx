@@ -36,7 +36,9 @@ function HorseForm({ horse, isPedigreeOnly = false }) {
       footer={
         <>
           {/* This field takes no focus, so its error can be scrolled out of view. */}
-          {errors.sex ? <Banner tone="danger" message={t('horses.form.incomplete')} /> : null}
+          {errors.sex && !errors.name ? (
+            <Banner tone="danger" message={errors.sex.message} />
+          ) : null}
           <FormError error={saveHorse.error} />
           <Button
             label={t('common.save')}

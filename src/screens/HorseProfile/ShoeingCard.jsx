@@ -1,3 +1,4 @@
+import { useIsCompact } from '../../hooks/useIsCompact';
 import checkIcon from '@iconify-icons/mdi/check';
 import horseshoeIcon from '@iconify-icons/mdi/horseshoe';
 import settingsIcon from '@iconify-icons/mdi/tune-variant';
@@ -24,7 +25,8 @@ const TEXT_COLORS = { upcoming: 'onFill', due: 'warningText', overdue: 'dangerTe
 
 function ShoeingCountdown({ dueDate, status: { state, dayCount } }) {
   const { t } = useTranslation();
-  const { formatLongDate } = useFormatters();
+  const { formatLongDate, formatShortDate } = useFormatters();
+  const formatDate = useIsCompact() ? formatShortDate : formatLongDate;
   const color = TEXT_COLORS[state];
   const secondaryColor = state === 'upcoming' ? 'onFillSecondary' : color;
   return (
@@ -35,7 +37,7 @@ function ShoeingCountdown({ dueDate, status: { state, dayCount } }) {
           {t(state === 'overdue' ? 'horses.shoeing.overdue' : 'horses.shoeing.next')}
         </AppText>
         <AppText variant="subheading" color={color}>
-          {formatLongDate(dueDate)}
+          {formatDate(dueDate)}
         </AppText>
       </Column>
       <Row align="baseline" gap="xs">
