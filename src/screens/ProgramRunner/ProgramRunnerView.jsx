@@ -67,6 +67,9 @@ export function ProgramRunnerView({ notices, controls, headerAction }) {
       />
     </ScreenHeader>
   );
+  const runActions = isBetweenRuns ? null : (
+    <RunActions isSkipDisabled={isPaused || stage !== 'phase'} />
+  );
   const footer = (
     <Column gap="md">
       {isBetweenRuns && !isPaused ? (
@@ -91,8 +94,10 @@ export function ProgramRunnerView({ notices, controls, headerAction }) {
         <>
           <StageOval {...progress} />
           <StageTitle {...progress} />
+          {/* On a small phone, the actions would otherwise take scrolling from the saddle. */}
+          {isCompact ? runActions : null}
           <PhaseChecklist program={program} phaseIndex={phaseIndex} />
-          {isBetweenRuns ? null : <RunActions isSkipDisabled={isPaused || stage !== 'phase'} />}
+          {isCompact ? null : runActions}
         </>
       )}
     </Screen>

@@ -13,6 +13,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useHorses } from '../../data/horses/hooks';
 import { useSessionDefaults } from '../../data/sessions/hooks';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { resolveRideChoices } from '../../recording/rideDraft';
 import { useUserRuntime } from '../../runtime/contexts';
 import { LatestRouteCard } from './LatestRouteCard';
@@ -35,6 +36,7 @@ export function RideSetupView() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { rideDraft } = useUserRuntime();
+  const isCompact = useIsCompact();
   const horsesQuery = useHorses();
   const draft = useStore(rideDraft.store);
   const defaults = useSessionDefaults();
@@ -54,6 +56,7 @@ export function RideSetupView() {
     if (horses.length === 0) {
       return <NoHorsesState message={t('record.setup.noHorses')} />;
     }
+    const routeCard = <LatestRouteCard horseId={horseId} />;
     return (
       <>
         {planItem ? (
@@ -62,8 +65,10 @@ export function RideSetupView() {
             onRemove={() => rideDraft.updateChoices({ planItem: null })}
           />
         ) : null}
-        <LatestRouteCard horseId={horseId} />
+        {/* On a small phone, the route would push the choices out of view. */}
+        {isCompact ? null : routeCard}
         <RideChoiceFields horses={horses} choices={choices} onChange={rideDraft.updateChoices} />
+        {isCompact ? routeCard : null}
       </>
     );
   }
