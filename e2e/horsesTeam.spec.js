@@ -90,5 +90,5 @@ test('a rider who leaves returns to an empty list', async ({ phone }) => {
   await phone.pressButton('Lämna teamet');
   await phone.pressButton('Lämna');
 
-  await expect(phone.getByText('Här bor dina hästar')).toBeVisible();
+  await expect(phone.getByText('Ingen häst än')).toBeVisible();
 });

@@ -36,7 +36,7 @@ test(
     await phone.pressButton('Kom igång');
 
     await phone.openTab('Horses');
-    await expect(phone.getByRole('heading', 'Här bor dina hästar')).toBeVisible();
+    await expect(phone.getByRole('heading', 'Ingen häst än')).toBeVisible();
     await phone.openTab('Profile');
     await expect(phone.getByRole('heading', 'Inga pass att visa')).toBeVisible();
   },
