@@ -13,8 +13,13 @@ _ITEM_COLUMNS = AccessColumns(
 )
 
 
+def is_rider_item_visible(viewer_id: UUID) -> ColumnElement[bool]:
+    """A `FeedItem` that has an author follows the rule for sessions."""
+    return is_session_visible(viewer_id, _ITEM_COLUMNS)
+
+
 def is_item_visible(viewer_id: UUID) -> ColumnElement[bool]:
-    """A rider's `FeedItem` follows the rule for sessions; a merit is as visible as its horse."""
+    """The rule for any `FeedItem`. A merit has no author, and is as visible as its horse."""
     has_visible_horse = (
         select(is_horse_visible(viewer_id))
         .where(Horse.id == FeedItem.horse_id)
@@ -23,5 +28,5 @@ def is_item_visible(viewer_id: UUID) -> ColumnElement[bool]:
     )
     return case(
         (FeedItem.author_id.is_(None), has_visible_horse),
-        else_=is_session_visible(viewer_id, _ITEM_COLUMNS),
+        else_=is_rider_item_visible(viewer_id),
     )

@@ -19,7 +19,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.sql.expression import Subquery
 
-from hovtakt.feed.access import is_item_visible
+from hovtakt.feed.access import is_item_visible, is_rider_item_visible
 from hovtakt.feed.models import IS_PUBLIC_SQL, FeedItem
 from hovtakt.follows.access import select_followed_horse_ids, select_followed_user_ids
 from hovtakt.horses.access import select_member_horse_ids
@@ -38,11 +38,19 @@ def select_timeline_ids(row_count: int) -> Select[UUID]:
     )
     horse_ids = union(select_member_horse_ids(VIEWER_ID), select_followed_horse_ids(VIEWER_ID))
     stablemate_ids = select(User.id).where(User.stable_id == bindparam("stable_id"))
+    # PostgreSQL sets up every subquery of a rule, so riders' items leave out the one for merits.
+    is_visible = is_rider_item_visible(VIEWER_ID)
     items = union(
-        _select_newest_items(rider_ids.subquery(), FeedItem.author_id, row_count),
-        _select_newest_items(horse_ids.subquery(), FeedItem.horse_id, row_count),
+        _select_newest_items(rider_ids.subquery(), FeedItem.author_id, row_count, is_visible),
         _select_newest_items(
-            stablemate_ids.subquery(), FeedItem.author_id, row_count, literal_column(IS_PUBLIC_SQL)
+            horse_ids.subquery(), FeedItem.horse_id, row_count, is_item_visible(VIEWER_ID)
+        ),
+        _select_newest_items(
+            stablemate_ids.subquery(),
+            FeedItem.author_id,
+            row_count,
+            is_visible,
+            literal_column(IS_PUBLIC_SQL),
         ),
     ).subquery()
     return (
@@ -69,8 +77,7 @@ def _select_newest_items(
         source_id = sources.c[0]
         items = (
             select(FeedItem.published_at, FeedItem.id)
-            .where(source_column == source_id, _IS_BEFORE_CURSOR, is_item_visible(VIEWER_ID))
-            .where(*conditions)
+            .where(source_column == source_id, _IS_BEFORE_CURSOR, *conditions)
             .order_by(FeedItem.published_at.desc(), FeedItem.id.desc())
             .limit(_build_limit(rows_per_source))
             .correlate(sources)
@@ -89,5 +96,5 @@ def _select_newest_items(
 
 
 def _build_limit(row_count: int) -> ColumnElement[int]:
-    # With a bound LIMIT, PostgreSQL plans the prepared statement again on every execution.
+    # A generic plan assumes that a bound LIMIT keeps a tenth of the rows.
     return literal_column(str(row_count), Integer)
