@@ -30,15 +30,17 @@ export function connectQueryManagers(networkStatus) {
   });
 }
 
+/** Screens show actions from the permissions in responses, so a refetch removes a refused action. */
+export function refetchIfForbidden(queryClient, error) {
+  if (error.status === 403) {
+    queryClient.invalidateQueries();
+  }
+}
+
 export function createQueryClient() {
   const queryClient = new QueryClient({
     mutationCache: new MutationCache({
-      onError(error) {
-        // Screens show actions from the permissions in responses, so a refetch removes the action.
-        if (error.status === 403) {
-          queryClient.invalidateQueries();
-        }
-      },
+      onError: error => refetchIfForbidden(queryClient, error),
     }),
     defaultOptions: {
       queries: {

@@ -2,6 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
 import { isTransientError } from '../data/ApiError';
+import { refetchIfForbidden } from '../data/queryCache';
 import { createSender } from './createSender';
 import { selectSendableEntries } from './entryOrder';
 import { openEntryStore } from './openEntryStore';
@@ -41,6 +42,7 @@ export async function openOutbox({ services, userId, api, queryClient, photoStor
       status: 'rejected',
       error: { status, code, message, details },
     });
+    refetchIfForbidden(queryClient, error);
   }
 
   const sendRequest = async ({ kind, payload }) => kinds[kind].send(api, payload, { photoStore });
