@@ -6,6 +6,15 @@ import { createFakeApi } from './createFakeApi';
 import { createTestServices } from './createTestServices';
 import { buildMe, buildTokens } from './factories/users';
 
+// Queries, lists and the tab bar set state from real timers, which can fire between `act` scopes.
+const scheduleTimer = global.setTimeout;
+global.setTimeout = (callback, delayMs, ...args) =>
+  scheduleTimer(() => {
+    act(() => {
+      callback(...args);
+    });
+  }, delayMs);
+
 const startedRuntimes = [];
 
 afterEach(() =>
