@@ -147,17 +147,17 @@ test('earlier comments are listed above the latest page', async ({ phone }) => {
 
 test('a post opens the event that it links', async ({ phone }) => {
   const author = await createAccount();
-  await createEvent(author, { title: 'Månskensritt' });
+  await createEvent(author, { title: 'Fackelritt' });
   await phone.launch(author);
   await phone.pressButton('Nytt inlägg');
 
   await phone.pressButton('Event: Länka ett event');
   await phone.chooseOption('Mina');
-  await phone.pressButton(/Månskensritt/);
+  await phone.pressButton(/Fackelritt/);
   await phone.pressButton('Publicera');
-  await getCards(phone).getByText('Månskensritt').click();
+  await getCards(phone).getByText('Fackelritt').click();
 
-  await expect(phone.getByRole('heading', 'Månskensritt')).toBeVisible();
+  await expect(phone.getByRole('heading', 'Fackelritt')).toBeVisible();
 });
 
 test('scrolling loads the next page', async ({ phone }) => {

@@ -5,10 +5,10 @@ import { Card } from './Card';
 import { Icon } from './Icon';
 
 /** An accent hero card with a large faint `icon` behind its content. */
-export function WatermarkCard({ icon, children, ...props }) {
+export function WatermarkCard({ icon, style, children, ...props }) {
   const styles = useStyles();
   return (
-    <Card variant="accent" padding="none" style={styles.card} {...props}>
+    <Card variant="accent" padding="none" style={[styles.card, style]} {...props}>
       <View style={styles.watermark}>
         <Icon icon={icon} size={210} color="onFill" />
       </View>

@@ -27,21 +27,18 @@ function useHeadline({ startDate, isJoined, ownDistanceM, goalKm }) {
 export function ChallengeCard({ challenge }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const headline = useHeadline(challenge);
-  const hero = (
-    <ChallengeHero
-      challenge={challenge}
-      {...headline}
-      onPress={() => navigation.push('ChallengeDetail', { challengeId: challenge.id })}
-    />
-  );
+  const heroProps = {
+    ...useHeadline(challenge),
+    challenge,
+    onPress: () => navigation.push('ChallengeDetail', { challengeId: challenge.id }),
+  };
 
   if (challenge.isJoined || !challenge.canJoin) {
-    return hero;
+    return <ChallengeHero {...heroProps} />;
   }
   return (
     <Card padding="none" style={styles.card}>
-      {hero}
+      <ChallengeHero {...heroProps} variant="inverse" style={styles.hero} />
       <Column gap="md" style={styles.details}>
         {challenge.description ? (
           <AppText numberOfLines={3}>{challenge.description}</AppText>
@@ -54,5 +51,6 @@ export function ChallengeCard({ challenge }) {
 
 const useStyles = createThemedStyles(({ radii, spacing }) => ({
   card: { borderRadius: radii.hero },
+  hero: { borderRadius: 0 },
   details: { padding: spacing.xxl, paddingTop: spacing.lg },
 }));
