@@ -1,3 +1,4 @@
+import { scrollToText } from '../support/progress';
 import { createAccount, signInToDemoAccount } from '../support/accounts';
 import { test } from '../support/fixtures';
 import { addHorseMember, createHorse, launchHorseProfile } from '../support/horses';
@@ -87,7 +88,7 @@ test('today on the profile, and a refused tick', async ({ phone, captureScreen }
   await addHorseMember({ owner, member, horse, role: 'coowner' });
   await createWeekPlan(owner, horse);
   await launchHorseProfile(phone, member, horse);
-  await phone.getByRole('button', t('plan.rideNow')).scrollIntoViewIfNeeded();
+  await scrollToText(phone, t('plan.rideNow'));
   await captureScreen('plan-today-on-profile');
 
   await getPlanRow(phone, 'Töltpass').click();

@@ -74,7 +74,8 @@ export function useSetItemDone() {
   return ({ id, weekStart, date, title }, isDone) =>
     outbox.enqueue({
       kind: 'setPlanTick',
-      recordId: id,
+      // An item repeats, and a rejected entry blocks the later entries of its record.
+      recordId: `${id}/${weekStart}`,
       payload: { itemId: id, weekStart, date, title, isDone },
     });
 }

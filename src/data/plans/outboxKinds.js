@@ -9,6 +9,7 @@ export const planOutboxKinds = {
     send: (api, payload) => (payload.isDone ? tickPlanItem : untickPlanItem)(api, payload),
     updateCache: (queryClient, payload) => cacheTicks(queryClient, 'setPlanTick', payload),
     invalidatedKeys: [queryKeys.plans],
+    causeKeysByStatus: { 403: 'plan.outbox.forbidden' },
     describe: ({ isDone, title, date }, { t, formatters }) => ({
       icon: planIcon,
       title: t(isDone ? 'plan.outbox.tick' : 'plan.outbox.untick'),

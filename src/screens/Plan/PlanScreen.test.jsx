@@ -54,14 +54,34 @@ test('a confirmed tick stays when the connection drops before the refetch', asyn
   expect(screen.getByRole('checkbox', { name: 'Töltpass' })).toBeChecked();
 });
 
-test('a refused tick is explained by the name of its item', async () => {
-  const { user } = await renderPlan({
-    handlers: { [POST_TICK]: buildErrorReply(403, 'forbidden') },
+describe('a tick refused with 403', () => {
+  async function renderRefusedTick({ nextRole = 'coowner' } = {}) {
+    const app = await renderPlan({ handlers: { [POST_TICK]: buildErrorReply(403, 'forbidden') } });
+    app.fakeApi.handlers['GET /horses'] = { items: [buildHorse({ role: nextRole })] };
+    await app.user.press(screen.getByRole('checkbox', { name: 'Töltpass' }));
+    return app;
+  }
+
+  test('is explained by the name of its item', async () => {
+    await renderRefusedTick();
+
+    expect(await screen.findByText('”Töltpass” kunde inte bockas av.')).toBeOnTheScreen();
   });
 
-  await user.press(screen.getByRole('checkbox', { name: 'Töltpass' }));
+  test('removes the checkbox', async () => {
+    await renderRefusedTick({ nextRole: 'rider' });
 
-  expect(await screen.findByText('”Töltpass” kunde inte bockas av.')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByRole('checkbox')).not.toBeOnTheScreen());
+  });
+
+  test('does not block a tick in another week', async () => {
+    const { fakeApi, user, pressButton } = await renderRefusedTick();
+    await pressButton('Nästa vecka');
+
+    await user.press(screen.getByRole('checkbox', { name: 'Töltpass' }));
+
+    await waitFor(() => expect(fakeApi.getRequests(POST_TICK)).toHaveLength(2));
+  });
 });
 
 test('a week that begins offline repeats the plan unticked', async () => {
