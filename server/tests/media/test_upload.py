@@ -112,6 +112,7 @@ async def test_conversion_holds_no_database_connection(resources, engine, user):
     assert connection_counts == {0}
 
 
+@pytest.mark.filterwarnings("ignore::UserWarning:PIL.TiffImagePlugin")
 @pytest.mark.parametrize(
     ("entry", "malformed_entry", "expected_size"),
     [
