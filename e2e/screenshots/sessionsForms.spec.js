@@ -13,7 +13,7 @@ test('quick log', async ({ phone, captureScreen }) => {
   await captureScreen('sessions-quick-log');
 
   await phone.fillField(distanceLabel, '450,25');
-  await phone.fillField(phone.t('sessions.figures.minutes'), '');
+  await phone.fillField(phone.t('sessions.figures.duration', { unit: 'min' }), '');
   await phone.pressButton(phone.t('sessions.quickLog.save'));
   await captureScreen('sessions-quick-log-errors');
 });

@@ -1,3 +1,4 @@
+import offlineIcon from '@iconify-icons/mdi/cloud-off-outline';
 import hiddenIcon from '@iconify-icons/mdi/shield-home-outline';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -71,7 +72,12 @@ export function SessionContent({ query }) {
         }
       >
         <SessionHero session={session} pointLists={routePointLists} />
-        {session.syncStatus === 'synced' ? <OfflineBanner query={query} /> : null}
+        {session.isPartial ? (
+          <Banner icon={offlineIcon} message={t('sessions.detail.partial')} />
+        ) : null}
+        {session.syncStatus === 'synced' && !session.isPartial ? (
+          <OfflineBanner query={query} />
+        ) : null}
         <SyncStatusBanner recordId={session.id} />
         {isTrimmed ? (
           <Banner
@@ -82,9 +88,6 @@ export function SessionContent({ query }) {
         ) : null}
         {trackQuery.data && !hasRoute && !isTrimmed && session.source === 'gps' ? (
           <Banner tone="accent" message={t('sessions.detail.noTrack')} />
-        ) : null}
-        {session.isPartial && session.source === 'gps' ? (
-          <Banner tone="accent" message={t('sessions.detail.partial')} />
         ) : null}
         <SessionNotesCard session={session} isAuthor={isAuthor} />
         <PhotoGrid photos={session.photos} />

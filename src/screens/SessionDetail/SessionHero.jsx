@@ -21,7 +21,8 @@ import { HORSE_PALETTES } from '../../theme/landscapePalettes';
 import { selectById } from '../../theme/selectById';
 import { SessionMap } from './SessionMap';
 
-const MAP_PADDING = { top: 40, right: 64, bottom: 32, left: 64 };
+// Keeps the route clear of the buttons that lie over the map.
+const MAP_PADDING = { top: 64, right: 64, bottom: 20, left: 64 };
 
 function RouteCover({ session, pointLists }) {
   const { t } = useTranslation();
@@ -102,7 +103,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.surface,
   },
   routeCover: {
-    aspectRatio: 1.38,
+    aspectRatio: 1.3,
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
     padding: spacing.md,
