@@ -52,6 +52,21 @@ test('shows an edited location', async ({ phone }) => {
   await expect(phone.getByText('Ovalbanan')).toBeVisible();
 });
 
+test('keeps the coordinates when an edit leaves the location unchanged', async ({ phone }) => {
+  const account = await createAccount();
+  const eventId = await createEvent(account, { lat: 59.86, lng: 17.64 });
+  await phone.launch(account);
+  await phone.openLink(`events/${eventId}`);
+
+  await phone.pressButton('Fler val');
+  await phone.pressButton('Redigera');
+  await phone.fillField('Namn', 'Passträning');
+  await phone.pressButton('Spara');
+  await phone.getByRole('heading', 'Passträning').waitFor();
+
+  expect(await account.api.get(`/events/${eventId}`)).toMatchObject({ lat: 59.86, lng: 17.64 });
+});
+
 test('leads a participant from a cancellation to the event', async ({ phone }) => {
   const [organizer, participant] = await Promise.all([createAccount(), createAccount()]);
   const eventId = await createEvent(organizer);

@@ -17,5 +17,10 @@ export function EventLink({ event }) {
 }
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  link: { padding: spacing.sm, borderRadius: radii.card, backgroundColor: colors.accentTint },
+  link: {
+    padding: spacing.sm,
+    paddingRight: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.accentTint,
+  },
 }));

@@ -43,7 +43,13 @@ function EventForm({ event }) {
   });
 
   const handleEventSubmit = form.handleSubmit(values =>
-    saveEvent.mutate({ ...values, id: recordId, startAt: new Date(values.startAt).toISOString() }),
+    saveEvent.mutate({
+      ...values,
+      // Coordinates belong to the location that they were saved with.
+      ...(values.location.trim() === event?.location && { lat: event.lat, lng: event.lng }),
+      id: recordId,
+      startAt: new Date(values.startAt).toISOString(),
+    }),
   );
 
   return (
