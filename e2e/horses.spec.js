@@ -1,7 +1,7 @@
-import { pickPhotos } from './support/photos';
 import { createAccount } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { createHorse, launchHorseProfile, openOwnHorse } from './support/horses';
+import { pickPhotos } from './support/photos';
 import { createManualSession } from './support/sessions';
 
 test('an imported horse has its pedigree', async ({ phone }) => {

@@ -1,6 +1,6 @@
-import { pickPhotos } from './support/photos';
 import { createAccount } from './support/accounts';
 import { expect, test } from './support/fixtures';
+import { pickPhotos } from './support/photos';
 import { launchWithHorse, rideLegs, startRide } from './support/record';
 import { launchSettings, signInWithPassword } from './support/signIn';
 import { launchWithHorses, logSession } from './support/sync';

@@ -1,8 +1,8 @@
-import { scrollToText } from '../support/progress';
 import { createAccount, signInToDemoAccount } from '../support/accounts';
 import { test } from '../support/fixtures';
 import { addHorseMember, createHorse, launchHorseProfile } from '../support/horses';
 import { createWeekPlan, dragRow, getPlanRow } from '../support/plan';
+import { scrollToText } from '../support/progress';
 
 async function openPlan(phone, account) {
   await phone.launch(account ?? (await signInToDemoAccount('elin')));

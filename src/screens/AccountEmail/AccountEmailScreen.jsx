@@ -1,9 +1,9 @@
-import { FormScreen } from '../../components/forms/FormScreen';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { EmailField, normalizeEmail, PasswordField } from '../../components/forms/CredentialFields';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { useSendEmailLink } from '../../data/auth/hooks';
 import { useChangeEmail, useMe } from '../../data/me/hooks';

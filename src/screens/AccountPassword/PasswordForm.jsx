@@ -1,4 +1,3 @@
-import { FormScreen } from '../../components/forms/FormScreen';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { PasswordField } from '../../components/forms/CredentialFields';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { useToast } from '../../components/overlays/Toast';
 import { useChangePassword } from '../../data/me/hooks';

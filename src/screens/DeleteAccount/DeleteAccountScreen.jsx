@@ -1,4 +1,3 @@
-import { LoadingSkeleton, SkeletonBlock } from '../../components/LoadingSkeleton';
 import downloadIcon from '@iconify-icons/mdi/download-outline';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { LoadingSkeleton, SkeletonBlock } from '../../components/LoadingSkeleton';
 import { hasVisibleData, QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';

@@ -1,4 +1,3 @@
-import { MenuButton } from '../../components/overlays/MenuButton';
 import membersIcon from '@iconify-icons/mdi/account-multiple-outline';
 import leaveIcon from '@iconify-icons/mdi/exit-to-app';
 import importIcon from '@iconify-icons/mdi/file-import-outline';
@@ -10,6 +9,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirmation } from '../../components/overlays/ConfirmationDialog';
+import { MenuButton } from '../../components/overlays/MenuButton';
 import { useToast } from '../../components/overlays/Toast';
 import { RoundIconButton } from '../../components/RoundIconButton';
 import { getShortHorseName } from '../../data/horses/horseNames';

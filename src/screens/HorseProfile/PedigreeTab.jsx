@@ -1,4 +1,3 @@
-import { getShortHorseName } from '../../data/horses/horseNames';
 import pencilIcon from '@iconify-icons/mdi/pencil-outline';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { HorseAvatar } from '../../components/horses/HorseAvatar';
 import { Column, Row } from '../../components/Stack';
+import { getShortHorseName } from '../../data/horses/horseNames';
 import { hasPermission } from '../../data/horses/permissions';
 import { createThemedStyles } from '../../theme';
 

@@ -1,4 +1,3 @@
-import { FormSheet } from '../../components/forms/FormSheet';
 import minusIcon from '@iconify-icons/mdi/minus';
 import plusIcon from '@iconify-icons/mdi/plus';
 import { useController, useForm } from 'react-hook-form';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Field } from '../../components/forms/Field';
+import { FormSheet } from '../../components/forms/FormSheet';
 import { PastDateField } from '../../components/horses/PastDateField';
 import { Metric } from '../../components/Metric';
 import { RoundIconButton } from '../../components/RoundIconButton';

@@ -1,9 +1,9 @@
-import { WatermarkCard } from '../../components/WatermarkCard';
 import horseshoeIcon from '@iconify-icons/mdi/horseshoe';
 import { useTranslation } from 'react-i18next';
 
 import { Metric } from '../../components/Metric';
 import { Row } from '../../components/Stack';
+import { WatermarkCard } from '../../components/WatermarkCard';
 import { useFormatters } from '../../i18n/useFormatters';
 
 export function PeriodTotalsCard({ totals: { distanceM, durationS, sessionCount } }) {

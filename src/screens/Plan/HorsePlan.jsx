@@ -1,4 +1,3 @@
-import { RejectedTickBanner } from './RejectedTickBanner';
 import emptyIcon from '@iconify-icons/mdi/calendar-blank-outline';
 import todayIcon from '@iconify-icons/mdi/calendar-today';
 import { useState } from 'react';
@@ -21,6 +20,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { ItemEditorSheet } from './ItemEditorSheet';
 import { PlannedWeek } from './PlannedWeek';
 import { PlanSkeleton } from './PlanSkeleton';
+import { RejectedTickBanner } from './RejectedTickBanner';
 import { TemplateOffer } from './TemplateOffer';
 import { WeekHeader } from './WeekHeader';
 

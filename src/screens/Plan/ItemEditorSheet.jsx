@@ -1,9 +1,9 @@
-import { FormSheet } from '../../components/forms/FormSheet';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChipPicker } from '../../components/ChipPicker';
 import { Field } from '../../components/forms/Field';
+import { FormSheet } from '../../components/forms/FormSheet';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { buildNumberRules, buildTextRules } from '../../components/forms/validationRules';
 import { SegmentedPicker } from '../../components/SegmentedPicker';
