@@ -1,6 +1,7 @@
 """`python -m hovtakt` serves the production application."""
 
 import argparse
+import os
 import sys
 
 import uvicorn
@@ -15,6 +16,9 @@ KEEP_ALIVE_TIMEOUT_S = 130
 SHUTDOWN_TIMEOUT_S = 20
 # The default of 5 s kills a worker that is only slow to start on a busy host.
 WORKER_HEALTHCHECK_TIMEOUT_S = 60
+# glibc returns larger blocks to the system when they are freed. Its default threshold grows until
+# a worker keeps the memory of decoded photos.
+MMAP_THRESHOLD_BYTES = 1024 * 1024
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -42,6 +46,8 @@ def validate_settings() -> None:
 def main() -> None:
     arguments = parse_arguments()
     validate_settings()
+    # glibc reads this at process start, so it has no effect with --workers 1.
+    os.environ.setdefault("MALLOC_MMAP_THRESHOLD_", str(MMAP_THRESHOLD_BYTES))
     uvicorn.run(
         "hovtakt.main:create_production_app",
         factory=True,
