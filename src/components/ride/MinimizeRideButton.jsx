@@ -5,15 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { RoundIconButton } from '../RoundIconButton';
 
 /** Returns to the tabs while the ride goes on. */
-export function MinimizeRideButton({ size }) {
+export function MinimizeRideButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <RoundIconButton
       icon={chevronDownIcon}
       label={t('record.minimize')}
-      size={size}
-      hitSlop={size === 'saddle' ? 0 : 10}
+      hitSlop={10}
       onPress={() => navigation.popTo('Tabs')}
     />
   );

@@ -9,14 +9,12 @@ import { RideControls } from '../../components/ride/RideControls';
 import { RideNotices } from '../../components/ride/RideNotices';
 import { useRecorderState } from '../../components/ride/useRecorderState';
 import { NearbyCacheBanner } from '../../components/treatCaches/NearbyCacheBanner';
-import { useIsCompact } from '../../hooks/useIsCompact';
 import { buildOpenTabAction } from '../../navigation/resolveDeepLink';
 import { ProgramRunnerView } from '../ProgramRunner/ProgramRunnerView';
 import { FreeRideView } from './FreeRideView';
 
 export function ActiveRideScreen({ navigation }) {
   const isFocused = useIsFocused();
-  const isCompact = useIsCompact();
   const status = useRecorderState(state => state.status);
   const isShared = useLiveShareState(state => state.isEnabled);
   const hasProgram = useRecorderState(state => Boolean(state.setup?.classProgramId));
@@ -42,7 +40,7 @@ export function ActiveRideScreen({ navigation }) {
           </>
         }
         controls={<RideControls />}
-        headerAction={<MinimizeRideButton size={isCompact ? undefined : 'saddle'} />}
+        headerAction={<MinimizeRideButton />}
       />
     );
   }

@@ -55,7 +55,8 @@ export function RunActions({ isSkipDisabled }) {
 
 const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   action: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: sizes.saddleTarget,
     flexDirection: 'row',
     alignItems: 'center',
