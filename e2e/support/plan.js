@@ -26,6 +26,11 @@ export const getPlanRow = (phone, labelStart) =>
 
 /** Holds `source` until it lifts and moves it over `target`, without releasing it. */
 export async function dragRow({ page }, source, target) {
+  // The grid ignores touches until it has measured its rows and positioned them absolutely.
+  await page.waitForFunction(
+    element => element.closest('[style*="position: absolute"][style*="z-index"][style*="top"]'),
+    await source.elementHandle(),
+  );
   await source.hover();
   const [from, to] = [await source.boundingBox(), await target.boundingBox()];
   await page.mouse.down();
