@@ -29,6 +29,7 @@ INVALID_OVERRIDES = {
     "local date far from start": {"localDate": "2027-01-12"},
     "notes too long": {"notes": "x" * 2001},
     "seven photos": {"photoIds": [str(uuid4()) for _ in range(7)]},
+    "31 companions": {"companionIds": [str(uuid4()) for _ in range(31)]},
     "manual source with track": {"source": "manual"},
     "gap between sections": {"sections": [build_section(0, 0, 300), build_section(1, 301, 700)]},
     "sections end early": {"sections": [build_section(0, 0, 699)]},
