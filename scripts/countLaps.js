@@ -24,7 +24,7 @@ export function countLaps(fixSegments, ovalLengthM) {
       lapCounter.addReading(readFix(fix));
       distanceM = lapCounter.getDistanceM(timeMs);
     }
-    lapCounter.desynchronize();
+    lapCounter.desynchronizePosition();
     segmentStartMs = fixes.at(-1).timestampMs - epochOffsetMs;
   }
   return {

@@ -13,23 +13,23 @@ const MAX_ACCELERATION_MS2 = 1;
 /** Each type maps a random generator to a horse: its gaits, their frequency and speed range. */
 export const HORSE_TYPES = {
   fastTolt(random) {
-    const maxToltMs = random.getUniform(6, 7);
+    const maxToltSpeedMs = random.getUniform(6, 7);
     return [
-      { gait: 'walk', frequency: 3, rangeMs: [1.3, 1.8] },
-      { gait: 'tolt', frequency: 5, rangeMs: [3, maxToltMs] },
-      { gait: 'canter', frequency: 2, rangeMs: [maxToltMs - 0.3, maxToltMs + 2] },
+      { gait: 'walk', frequency: 3, speedRangeMs: [1.3, 1.8] },
+      { gait: 'tolt', frequency: 5, speedRangeMs: [3, maxToltSpeedMs] },
+      { gait: 'canter', frequency: 2, speedRangeMs: [maxToltSpeedMs - 0.3, maxToltSpeedMs + 2] },
     ];
   },
   mostlyTrot: () => [
-    { gait: 'walk', frequency: 3, rangeMs: [1.3, 1.8] },
-    { gait: 'trot', frequency: 4, rangeMs: [3, 5] },
-    { gait: 'tolt', frequency: 1, rangeMs: [2.8, 4.2] },
-    { gait: 'canter', frequency: 2, rangeMs: [5.5, 7.5] },
+    { gait: 'walk', frequency: 3, speedRangeMs: [1.3, 1.8] },
+    { gait: 'trot', frequency: 4, speedRangeMs: [3, 5] },
+    { gait: 'tolt', frequency: 1, speedRangeMs: [2.8, 4.2] },
+    { gait: 'canter', frequency: 2, speedRangeMs: [5.5, 7.5] },
   ],
   defaultBands: () => [
-    { gait: 'walk', frequency: 3, rangeMs: [1.3, 1.9] },
-    { gait: 'tolt', frequency: 5, rangeMs: [2.3, 4.3] },
-    { gait: 'canter', frequency: 2, rangeMs: [4.7, 7.7] },
+    { gait: 'walk', frequency: 3, speedRangeMs: [1.3, 1.9] },
+    { gait: 'tolt', frequency: 5, speedRangeMs: [2.3, 4.3] },
+    { gait: 'canter', frequency: 2, speedRangeMs: [4.7, 7.7] },
   ],
 };
 
@@ -40,12 +40,12 @@ function simulateSeconds(horse, random) {
   const seconds = [];
   let speedMs = 0;
   while (seconds.length < RIDE_DURATION_S) {
-    const { gait, rangeMs } = choices[Math.floor(random.getUniform(0, choices.length))];
-    const meanSpeedMs = random.getUniform(...rangeMs);
+    const { gait, speedRangeMs } = choices[Math.floor(random.getUniform(0, choices.length))];
+    const meanSpeedMs = random.getUniform(...speedRangeMs);
     const durationS = gait === 'canter' ? random.getUniform(20, 60) : random.getUniform(40, 180);
     for (let second = 0; second < durationS; second += 1) {
-      const changeMs = meanSpeedMs * (1 + getVariation(1)) - speedMs;
-      speedMs += Math.sign(changeMs) * Math.min(Math.abs(changeMs), MAX_ACCELERATION_MS2);
+      const speedChangeMs = meanSpeedMs * (1 + getVariation(1)) - speedMs;
+      speedMs += Math.sign(speedChangeMs) * Math.min(Math.abs(speedChangeMs), MAX_ACCELERATION_MS2);
       seconds.push({ gait, speedMs });
     }
   }

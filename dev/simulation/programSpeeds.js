@@ -8,6 +8,8 @@ export function getNextProgramSpeedMs({ program, stage, phaseIndex }, speedMs) {
     return 0;
   }
   const { gait, tempo } = stage === 'phase' ? program.phases[phaseIndex] : { gait: 'walk' };
-  const changeMs = (GAIT_SPEEDS_MS[gait] ?? TOLT_SPEEDS_MS[tempo ?? 'working']) - speedMs;
-  return speedMs + Math.sign(changeMs) * Math.min(Math.abs(changeMs), MAX_ACCELERATION_MS2);
+  const speedChangeMs = (GAIT_SPEEDS_MS[gait] ?? TOLT_SPEEDS_MS[tempo ?? 'working']) - speedMs;
+  return (
+    speedMs + Math.sign(speedChangeMs) * Math.min(Math.abs(speedChangeMs), MAX_ACCELERATION_MS2)
+  );
 }

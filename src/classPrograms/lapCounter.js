@@ -33,7 +33,7 @@ export function createLapCounter(ovalLengthM) {
   let lapStartOdometerM = 0;
   let startPassCount = 0;
 
-  function desynchronize() {
+  function desynchronizePosition() {
     isSynchronized = false;
     lapStartOdometerM = null;
   }
@@ -101,7 +101,7 @@ export function createLapCounter(ovalLengthM) {
 
   return {
     /** Call it when the rider may have moved without readings. */
-    desynchronize,
+    desynchronizePosition,
     getStartPassCount: () => startPassCount,
 
     addReading(reading) {
@@ -110,7 +110,7 @@ export function createLapCounter(ovalLengthM) {
       }
       lastReading = reading;
       if (reading.isAfterGap) {
-        desynchronize();
+        desynchronizePosition();
       }
       if (seekTargetM !== null) {
         seekCheckpoint(reading);
@@ -126,7 +126,7 @@ export function createLapCounter(ovalLengthM) {
 
     /** Resumes counting, and returns the distance that the next middle of a short side gets. */
     seekShortSide() {
-      desynchronize();
+      desynchronizePosition();
       checkpoints.forEach(checkpoint => checkpoint.resetApproach());
       suspensionOdometerM = Infinity;
       distanceM = Math.ceil(distanceM / halfLapM) * halfLapM;

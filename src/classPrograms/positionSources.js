@@ -36,7 +36,7 @@ export function createTrackSource(ovalLengthM, startFix) {
     addFix,
     getPosition: lapCounter.getDistanceM,
     getRein: () => reinDetector.getRein(),
-    beginPause: lapCounter.desynchronize,
+    beginPause: lapCounter.desynchronizePosition,
     beginHold: lapCounter.suspendCounting,
     endHold() {
       reinDetector = createReinDetector(OPPOSITE_REINS[reinDetector.getRein()]);

@@ -65,7 +65,10 @@ describe('start', () => {
   });
 
   test("guesses gaits with the setup's gait profile", async () => {
-    const gaitProfile = buildGaitProfile({ boundariesMs: [2, 6.5, 9], intermediateGait: 'trot' });
+    const gaitProfile = buildGaitProfile({
+      boundarySpeedsMs: [2, 6.5, 9],
+      intermediateGait: 'trot',
+    });
     const { simulateRiding, getState } = await startRecorderHarness({ gaitProfile });
 
     await simulateRiding({ speedMs: 6, durationS: 10 });

@@ -1,14 +1,14 @@
-import { buildGaitProfile, DEFAULT_BOUNDARIES_MS } from './gaits';
+import { buildGaitProfile, DEFAULT_BOUNDARY_SPEEDS_MS } from './gaits';
 import { roundTo } from './roundTo';
 
 /** One entry per default boundary: the gaits below it, and how far it may move. */
 const BOUNDARIES = [
-  { slowerGaits: ['walk'], minMs: 1.3, maxMs: 3.5 },
-  { slowerGaits: ['walk', 'trot', 'tolt'], minMs: 2.5, maxMs: 10 },
-  { slowerGaits: ['walk', 'trot', 'tolt', 'canter'], minMs: 5, maxMs: 11.5 },
+  { slowerGaits: ['walk'], minSpeedMs: 1.3, maxSpeedMs: 3.5 },
+  { slowerGaits: ['walk', 'trot', 'tolt'], minSpeedMs: 2.5, maxSpeedMs: 10 },
+  { slowerGaits: ['walk', 'trot', 'tolt', 'canter'], minSpeedMs: 5, maxSpeedMs: 11.5 },
 ];
-const MIN_RANGE_WIDTH_MS = 0.5;
-const SEARCH_STEP_MS = 0.1;
+const MIN_SPEED_RANGE_MS = 0.5;
+const SPEED_STEP_MS = 0.1;
 const MIN_CORRECTION_COUNT = 2;
 /** The mean speed of a shorter section is mostly that of its transitions. */
 const MIN_CORRECTION_DURATION_S = 20;
@@ -24,10 +24,10 @@ function sumBy(sections, getValue) {
   return sections.reduce((sum, section) => sum + getValue(section), 0);
 }
 
-/** Returns the weighted seconds of `sections` that lie on the wrong side of `boundaryMs`. */
-function calculateCost(sections, slowerGaits, boundaryMs) {
+/** Returns the weighted seconds of `sections` that lie on the wrong side of `boundarySpeedMs`. */
+function calculateCost(sections, slowerGaits, boundarySpeedMs) {
   return sumBy(sections, ({ gait, avgSpeedMs, durationS, userCorrected }) => {
-    const offset = (avgSpeedMs - boundaryMs) / (2 * SPEED_SPREAD * avgSpeedMs);
+    const offset = (avgSpeedMs - boundarySpeedMs) / (2 * SPEED_SPREAD * avgSpeedMs);
     const shareAbove = Math.min(Math.max(0.5 + offset, 0), 1);
     const weight =
       Math.min(durationS, MAX_WEIGHTED_DURATION_S) * (userCorrected ? CORRECTION_WEIGHT : 1);
@@ -36,42 +36,42 @@ function calculateCost(sections, slowerGaits, boundaryMs) {
 }
 
 /** Lists the speeds that at least two corrections support as a boundary, nearest the default first. */
-function listCandidates(sections, { slowerGaits, minMs, maxMs }, defaultMs) {
+function listCandidates(sections, { slowerGaits, minSpeedMs, maxSpeedMs }, defaultSpeedMs) {
   const corrections = sections
     .filter(section => section.userCorrected && section.durationS >= MIN_CORRECTION_DURATION_S)
     .sort((first, second) => first.avgSpeedMs - second.avgSpeedMs);
   const slower = corrections.filter(({ gait }) => slowerGaits.includes(gait));
   const faster = corrections.filter(({ gait }) => !slowerGaits.includes(gait));
-  const highMs = slower.at(-MIN_CORRECTION_COUNT)?.avgSpeedMs ?? 0;
-  const lowMs = faster[MIN_CORRECTION_COUNT - 1]?.avgSpeedMs ?? Infinity;
-  const toMs =
-    highMs >= defaultMs * (1 + NOISE_MARGIN)
-      ? Math.min(highMs * (1 + SPEED_SPREAD), maxMs)
-      : defaultMs;
-  const fromMs =
-    lowMs <= defaultMs * (1 - NOISE_MARGIN)
-      ? Math.max(lowMs * (1 - SPEED_SPREAD), minMs)
-      : defaultMs;
+  const highSpeedMs = slower.at(-MIN_CORRECTION_COUNT)?.avgSpeedMs ?? 0;
+  const lowSpeedMs = faster[MIN_CORRECTION_COUNT - 1]?.avgSpeedMs ?? Infinity;
+  const toSpeedMs =
+    highSpeedMs >= defaultSpeedMs * (1 + NOISE_MARGIN)
+      ? Math.min(highSpeedMs * (1 + SPEED_SPREAD), maxSpeedMs)
+      : defaultSpeedMs;
+  const fromSpeedMs =
+    lowSpeedMs <= defaultSpeedMs * (1 - NOISE_MARGIN)
+      ? Math.max(lowSpeedMs * (1 - SPEED_SPREAD), minSpeedMs)
+      : defaultSpeedMs;
 
-  const candidatesMs = [];
+  const candidateSpeedsMs = [];
   for (
-    let speedMs = roundTo(fromMs, 1);
-    speedMs <= roundTo(toMs, 1);
-    speedMs = roundTo(speedMs + SEARCH_STEP_MS, 1)
+    let speedMs = roundTo(fromSpeedMs, 1);
+    speedMs <= roundTo(toSpeedMs, 1);
+    speedMs = roundTo(speedMs + SPEED_STEP_MS, 1)
   ) {
-    candidatesMs.push(speedMs);
+    candidateSpeedsMs.push(speedMs);
   }
-  return candidatesMs.sort(
-    (first, second) => Math.abs(first - defaultMs) - Math.abs(second - defaultMs),
+  return candidateSpeedsMs.sort(
+    (first, second) => Math.abs(first - defaultSpeedMs) - Math.abs(second - defaultSpeedMs),
   );
 }
 
-function fitBoundary(sections, boundary, defaultMs) {
-  const candidatesMs = listCandidates(sections, boundary, defaultMs);
-  const costs = candidatesMs.map(speedMs =>
+function fitBoundary(sections, boundary, defaultSpeedMs) {
+  const candidateSpeedsMs = listCandidates(sections, boundary, defaultSpeedMs);
+  const costs = candidateSpeedsMs.map(speedMs =>
     roundTo(calculateCost(sections, boundary.slowerGaits, speedMs), 3),
   );
-  return candidatesMs[costs.indexOf(Math.min(...costs))];
+  return candidateSpeedsMs[costs.indexOf(Math.min(...costs))];
 }
 
 function chooseIntermediateGait(sections) {
@@ -101,14 +101,14 @@ export function calibrateGaitProfile(recentSections) {
   );
   const sections = movingSections.filter(({ sessionId }) => correctedRideIds.has(sessionId));
 
-  const boundariesMs = [];
+  const boundarySpeedsMs = [];
   BOUNDARIES.forEach((boundary, index) => {
-    const fittedMs = fitBoundary(sections, boundary, DEFAULT_BOUNDARIES_MS[index]);
-    const lowestMs = roundTo((boundariesMs.at(-1) ?? 0) + MIN_RANGE_WIDTH_MS, 1);
-    boundariesMs.push(Math.max(fittedMs, lowestMs));
+    const fittedSpeedMs = fitBoundary(sections, boundary, DEFAULT_BOUNDARY_SPEEDS_MS[index]);
+    const lowestSpeedMs = roundTo((boundarySpeedsMs.at(-1) ?? 0) + MIN_SPEED_RANGE_MS, 1);
+    boundarySpeedsMs.push(Math.max(fittedSpeedMs, lowestSpeedMs));
   });
   return buildGaitProfile({
-    boundariesMs,
+    boundarySpeedsMs,
     intermediateGait: chooseIntermediateGait(sections),
     correctedRideCount: correctedRideIds.size,
   });

@@ -4,26 +4,26 @@ export const TEMPOS = ['slow', 'working', 'fast'];
 const MIN_WALK_SPEED_MS = 1;
 const MAX_PACE_SPEED_MS = 12;
 /** The speeds between walk and tölt or trot, between those and canter, and canter and pace. */
-export const DEFAULT_BOUNDARIES_MS = [2, 4.5, 8];
+export const DEFAULT_BOUNDARY_SPEEDS_MS = [2, 4.5, 8];
 
 /** Tölt and trot share one speed range; `intermediateGait` is the one that is guessed in it. */
-export function buildGaitProfile({ boundariesMs, intermediateGait, correctedRideCount }) {
-  const [walkMaxMs, intermediateMaxMs, canterMaxMs] = boundariesMs;
+export function buildGaitProfile({ boundarySpeedsMs, intermediateGait, correctedRideCount }) {
+  const [walkMaxSpeedMs, intermediateMaxSpeedMs, canterMaxSpeedMs] = boundarySpeedsMs;
   return {
     intermediateGait,
     correctedRideCount,
     speedRanges: {
-      walk: { minSpeedMs: MIN_WALK_SPEED_MS, maxSpeedMs: walkMaxMs },
-      trot: { minSpeedMs: walkMaxMs, maxSpeedMs: intermediateMaxMs },
-      tolt: { minSpeedMs: walkMaxMs, maxSpeedMs: intermediateMaxMs },
-      canter: { minSpeedMs: intermediateMaxMs, maxSpeedMs: canterMaxMs },
-      pace: { minSpeedMs: canterMaxMs, maxSpeedMs: MAX_PACE_SPEED_MS },
+      walk: { minSpeedMs: MIN_WALK_SPEED_MS, maxSpeedMs: walkMaxSpeedMs },
+      trot: { minSpeedMs: walkMaxSpeedMs, maxSpeedMs: intermediateMaxSpeedMs },
+      tolt: { minSpeedMs: walkMaxSpeedMs, maxSpeedMs: intermediateMaxSpeedMs },
+      canter: { minSpeedMs: intermediateMaxSpeedMs, maxSpeedMs: canterMaxSpeedMs },
+      pace: { minSpeedMs: canterMaxSpeedMs, maxSpeedMs: MAX_PACE_SPEED_MS },
     },
   };
 }
 
 export const DEFAULT_GAIT_PROFILE = buildGaitProfile({
-  boundariesMs: DEFAULT_BOUNDARIES_MS,
+  boundarySpeedsMs: DEFAULT_BOUNDARY_SPEEDS_MS,
   intermediateGait: 'tolt',
   correctedRideCount: 0,
 });

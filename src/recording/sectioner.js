@@ -40,7 +40,7 @@ export function createSectioner(gaitProfile) {
     return endMs > coveredMs ? appendSpan(timeline, span) : timeline;
   }
 
-  function coverWithoutSpeed(endMs) {
+  function addTimeWithoutSpeed(endMs) {
     setTimeline(extendWithoutSpeed(endMs));
     coveredMs = Math.max(coveredMs, endMs);
   }
@@ -62,14 +62,14 @@ export function createSectioner(gaitProfile) {
 
     /** Covers the time until `endMs`, whose speed is unknown, and restarts the smoothing. */
     addUnknownSpeed(endMs) {
-      coverWithoutSpeed(endMs);
+      addTimeWithoutSpeed(endMs);
       smoothSpeed = createSpeedSmoother();
       smoothedSpeedMs = null;
     },
 
     setOverride(timeMs, label) {
       if (label?.gait !== override?.gait || label?.tempo !== override?.tempo) {
-        coverWithoutSpeed(timeMs);
+        addTimeWithoutSpeed(timeMs);
         setTimeline(mergePendingSpans(timeline));
         override = label;
       }

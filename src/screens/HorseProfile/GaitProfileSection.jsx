@@ -27,15 +27,16 @@ function SpeedRangeRow({ gait, speedRanges }) {
   const { colors } = useTheme();
   const { formatSpeed } = useFormatters();
   const { minSpeedMs, maxSpeedMs } = speedRanges[gait];
-  const scaleMinMs = speedRanges.walk.minSpeedMs;
-  const toPercent = speedMs => `${(100 * speedMs) / (speedRanges.pace.maxSpeedMs - scaleMinMs)}%`;
+  const scaleMinSpeedMs = speedRanges.walk.minSpeedMs;
+  const toPercent = speedMs =>
+    `${(100 * speedMs) / (speedRanges.pace.maxSpeedMs - scaleMinSpeedMs)}%`;
   const name = t(`common.gaits.${gait}`);
   const range = t(`progress.calibration.ranges.${RANGE_KINDS[gait] ?? 'between'}`, {
     min: formatSpeed(minSpeedMs),
     max: formatSpeed(maxSpeedMs),
   });
   const barStyle = {
-    left: toPercent(minSpeedMs - scaleMinMs),
+    left: toPercent(minSpeedMs - scaleMinSpeedMs),
     width: toPercent(maxSpeedMs - minSpeedMs),
     backgroundColor: colors.gait[gait],
   };
