@@ -73,6 +73,14 @@ test('photo picker', async ({ phone, captureScreen }) => {
   await phone.pressButton(phone.t('photos.takePhoto'));
   await phone.getByRole('button', phone.t('photos.pickerErrors.denied')).scrollIntoViewIfNeeded();
   await captureScreen('photos-denied');
+
+  await phone.page.evaluate(() => {
+    window.preview.services.imagePicker.pickImages = () => new Promise(() => {});
+  });
+  await phone.pressButton(phone.t('photos.addPhotos'));
+  await phone.pressButton(phone.t('photos.chooseFromLibrary'));
+  await captureScreen('photos-loading');
+  await phone.pressButton(phone.t('common.close'));
 });
 
 test('photo grid and viewer', async ({ phone, captureScreen }) => {

@@ -11,6 +11,7 @@ import { Field } from '../forms/Field';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Stack';
 import { Touchable } from '../Touchable';
+import { PhotoLoadingSheet } from './PhotoLoadingSheet';
 import { PhotoPickerError } from './PhotoPickerError';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
 import { PickedPhoto } from './PickedPhoto';
@@ -106,6 +107,7 @@ export function PhotoPickerField({ label, value, onChange, children }) {
         </Row>
       ) : null}
       <PhotoPickerError errorCode={errorCode} />
+      {isPicking ? <PhotoLoadingSheet /> : null}
       {isSheetOpen ? (
         <PhotoSourceSheet
           title={t('photos.addPhotos')}

@@ -8,6 +8,7 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Stack';
 import { Touchable } from '../Touchable';
+import { PhotoLoadingSheet } from './PhotoLoadingSheet';
 import { PhotoPickerError } from './PhotoPickerError';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
 import { PickedPhoto } from './PickedPhoto';
@@ -49,6 +50,7 @@ export function SinglePhotoPicker({ value, onChange, shape = 'round', placeholde
         </Row>
       </Touchable>
       <PhotoPickerError errorCode={errorCode} />
+      {isPicking ? <PhotoLoadingSheet /> : null}
       {isSheetOpen ? (
         <PhotoSourceSheet
           title={label}

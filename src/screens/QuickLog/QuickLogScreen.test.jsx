@@ -45,3 +45,13 @@ test('offers to add a horse to a rider without one', async () => {
 
   expect(await screen.findByRole('button', { name: 'Lägg till häst' })).toBeOnTheScreen();
 });
+
+test('covers the save button while picked photos are loading', async () => {
+  const { services, user } = await openQuickLog();
+  services.imagePicker.pickImages = () => new Promise(() => {});
+  await user.press(await screen.findByRole('button', { name: 'Lägg till bilder' }));
+
+  await user.press(screen.getByRole('button', { name: 'Välj bland dina bilder' }));
+
+  expect(screen.queryByRole('button', { name: 'Spara pass' })).toBeNull();
+});
