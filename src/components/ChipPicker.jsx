@@ -4,7 +4,8 @@ import { ScrollView, View } from 'react-native';
 import { createThemedStyles } from '../theme';
 import { ChoiceChip } from './ChoiceChip';
 
-const SELECTED_CHIP_INSET = 140;
+// Leaves the start of the next chip in view.
+const SELECTED_CHIP_MARGIN = 40;
 
 /** A row of chips that scrolls out to the screen's edges, or wraps when `isWrapping` is set. */
 export function ChipRow({ isWrapping = false, children, ...props }) {
@@ -33,16 +34,21 @@ export function ChipRow({ isWrapping = false, children, ...props }) {
 /** Chooses one of `options`, each `{value, label, icon?}`. `children` are extra chips at the end. */
 export function ChipPicker({ label, options, value, onChange, isWrapping, children }) {
   const scrollRef = useRef(null);
-  const [offsetsByValue, setOffsetsByValue] = useState({});
-  const selectedOffset = offsetsByValue[value] ?? 0;
+  const [endOffsetsByValue, setEndOffsetsByValue] = useState({});
+  const [rowWidth, setRowWidth] = useState(Infinity);
+  const scrollOffset = Math.max(
+    0,
+    (endOffsetsByValue[value] ?? 0) + SELECTED_CHIP_MARGIN - rowWidth,
+  );
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SELECTED_CHIP_INSET) });
-  }, [selectedOffset]);
+    scrollRef.current?.scrollTo({ x: scrollOffset });
+  }, [scrollOffset]);
 
   return (
     <ChipRow
       ref={isWrapping ? null : scrollRef}
+      onLayout={({ nativeEvent: { layout } }) => setRowWidth(layout.width)}
       role="radiogroup"
       aria-label={label}
       isWrapping={isWrapping}
@@ -54,7 +60,10 @@ export function ChipPicker({ label, options, value, onChange, isWrapping, childr
           icon={option.icon}
           isSelected={option.value === value}
           onLayout={({ nativeEvent: { layout } }) =>
-            setOffsetsByValue(offsets => ({ ...offsets, [option.value]: layout.x }))
+            setEndOffsetsByValue(offsets => ({
+              ...offsets,
+              [option.value]: layout.x + layout.width,
+            }))
           }
           onPress={() => onChange(option.value)}
         />
