@@ -4,7 +4,6 @@ import asyncio
 import os
 import shlex
 import sys
-from pathlib import Path
 
 import pytest
 from sqlalchemy import text
@@ -65,7 +64,9 @@ async def test_no_request_causes_a_server_error_or_an_undocumented_response(
     create_access_token, config_directory, worker_urls, demo_user
 ):
     process = await asyncio.create_subprocess_exec(
-        Path(sys.executable).with_name("schemathesis"),
+        sys.executable,
+        "-m",
+        "schemathesis.cli",
         "run",
         SERVER_DIRECTORY / "openapi.json",
         f"--url={worker_urls[0]}",
