@@ -3,7 +3,7 @@ from collections.abc import Sequence
 from itertools import accumulate
 from typing import NamedTuple
 
-import polyline
+from pypolyline import cutil
 
 from hovtakt.errors import InvalidFieldError
 from hovtakt.geometry import Coordinate
@@ -20,22 +20,27 @@ class TrackPoint(NamedTuple):
 
 
 def encode_coordinates(coordinates: Sequence[Coordinate]) -> str:
-    return polyline.encode(list(coordinates), COORDINATE_PRECISION)
+    # pypolyline puts the longitude first.
+    positions = [(lng, lat) for lat, lng in coordinates]
+    return cutil.encode_coordinates(positions, COORDINATE_PRECISION).decode()
 
 
 def decode_points(segment: TrackSegment) -> list[TrackPoint]:
     """Return the points with their riding times. Raise a 422 for an inconsistent segment."""
-    coordinates = polyline.decode(segment.polyline, COORDINATE_PRECISION)
-    if len(coordinates) != len(segment.time_deltas_ms):
+    try:
+        positions = cutil.decode_polyline(segment.polyline, COORDINATE_PRECISION)
+    except RuntimeError as error:
+        # The schema has checked the syntax, which leaves only the range.
+        message = "latitudes must be within ±90 and longitudes within ±180"
+        raise InvalidFieldError("track", message) from error
+    if len(positions) != len(segment.time_deltas_ms):
         raise InvalidFieldError(
             "track",
-            f"polyline has {len(coordinates)} points, timeDeltasMs {len(segment.time_deltas_ms)}",
+            f"polyline has {len(positions)} points, timeDeltasMs {len(segment.time_deltas_ms)}",
         )
-    if any(abs(lat) > 90 or abs(lng) > 180 for lat, lng in coordinates):
-        raise InvalidFieldError("track", "latitudes must be within ±90 and longitudes within ±180")
     return [
-        TrackPoint(coordinate, segment.start_s + time_ms / 1000)
-        for coordinate, time_ms in zip(coordinates, accumulate(segment.time_deltas_ms), strict=True)
+        TrackPoint((lat, lng), segment.start_s + time_ms / 1000)
+        for (lng, lat), time_ms in zip(positions, accumulate(segment.time_deltas_ms), strict=True)
     ]
 
 
